@@ -1,0 +1,64 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from chipmark_api import schemas
+from chipmark_api.config import Settings, SmtpSettings
+from chipmark_api.context import AppContext
+from chipmark_api.database import Database, create_database_engine
+from chipmark_api.middleware.body_limit import BodyLimitMiddleware
+from chipmark_api.middleware.error_handlers import register_error_handlers
+from chipmark_api.routes import auth, data, health, sync
+from chipmark_api.services.google_verifier import GoogleIdTokenVerifier, GoogleVerifier, create_caching_transport
+from chipmark_api.services.hashing import PasswordHasher
+from chipmark_api.services.mailer import Mailer, SmtpMailer
+
+GZIP_LEVEL = 4
+
+
+@asynccontextmanager
+async def close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.context.database.engine.dispose()
+
+
+def create_base_app() -> FastAPI:
+    """Returns the routes and middleware without an AppContext, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Chipmark API",
+        version="1.0.0",
+        lifespan=close_database_on_shutdown,
+        responses={"default": {"model": schemas.ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        redoc_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    register_error_handlers(app)
+    for router in (auth.router, sync.router, data.router, health.router):
+        app.include_router(router)
+    return app
+
+
+def create_app(*, settings: Settings, mailer: Mailer, google_verifier: GoogleVerifier) -> FastAPI:
+    app = create_base_app()
+    app.state.context = AppContext(
+        settings=settings,
+        database=Database(create_database_engine(settings.database_url, pool_size=settings.database_pool_size)),
+        password_hasher=PasswordHasher(rounds=settings.bcrypt_rounds),
+        mailer=mailer,
+        google_verifier=google_verifier,
+    )
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(
+        settings=settings,
+        mailer=SmtpMailer(SmtpSettings()),
+        google_verifier=GoogleIdTokenVerifier(client_ids=settings.google_client_ids, transport=create_caching_transport()),
+    )

@@ -1,0 +1,39 @@
+// Expected dates in the tests are literals, so every machine runs them in one time zone.
+process.env.TZ = 'Europe/Berlin';
+
+const UNTRANSPILED_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    'immer',
+    'react-redux',
+    '@reduxjs',
+    '@formatjs',
+];
+
+/** Tests in `.test.tsx` files and the device adapters' tests run once for each phone platform. */
+function createPlatformProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ['**/*.test.tsx', '**/services/device/**/*.test.ts'],
+        setupFilesAfterEnv: ['<rootDir>/tests/setupNativeMocks.ts'],
+        transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    };
+}
+
+module.exports = {
+    // The first render on a cold transform cache takes about a minute.
+    testTimeout: 180_000,
+    projects: [
+        {
+            displayName: 'unit',
+            testMatch: ['**/*.test.ts'],
+            testPathIgnorePatterns: ['/node_modules/', '/services/device/'],
+        },
+        createPlatformProject('ios'),
+        createPlatformProject('android'),
+    ],
+};

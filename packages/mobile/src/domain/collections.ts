@@ -1,0 +1,27 @@
+export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+    return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** `Map.groupBy`, which Hermes lacks. Groups and their items keep the order of `items`. */
+export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+    const groups = new Map<Key, Item[]>();
+    for (const item of items) {
+        const key = getKey(item);
+        const group = groups.get(key);
+        if (group) group.push(item);
+        else groups.set(key, [item]);
+    }
+    return groups;
+}
+
+/** Caches `calculate` by the identity of its argument, which must be immutable. */
+export function memoizeByIdentity<Input extends object, Result>(calculate: (input: Input) => Result): (input: Input) => Result {
+    const results = new WeakMap<Input, Result>();
+    return (input) => {
+        const cachedResult = results.get(input);
+        if (cachedResult !== undefined) return cachedResult;
+        const result = calculate(input);
+        results.set(input, result);
+        return result;
+    };
+}

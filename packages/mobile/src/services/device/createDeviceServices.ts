@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../types';
+import { deviceAppLifecycle } from './appLifecycle';
+import { deviceFileSharing } from './fileSharing';
+import { deviceNetworkStatus } from './networkStatus';
+import { secureTokenStore } from './tokenStore';
+
+type DeviceServices = Pick<
+    Services,
+    'storage' | 'tokenStore' | 'networkStatus' | 'appLifecycle' | 'fileSharing' | 'clock' | 'generateId'
+>;
+
+/** Returns the services that need no build setting. */
+export function createDeviceServices(): DeviceServices {
+    return {
+        storage: AsyncStorage,
+        tokenStore: secureTokenStore,
+        networkStatus: deviceNetworkStatus,
+        appLifecycle: deviceAppLifecycle,
+        fileSharing: deviceFileSharing,
+        clock: { getCurrentTime: () => new Date() },
+        generateId: randomUUID,
+    };
+}

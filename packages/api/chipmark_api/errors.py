@@ -51,3 +51,8 @@ class ApiError(Exception):
         self.message = message
         self.change_index = change_index
         self.retry_after_s = retry_after_s
+
+
+class AccountDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.ACCOUNT_DELETED, "the account was deleted")

@@ -11,7 +11,7 @@ from chipmark_api.database import Database, create_database_engine
 from chipmark_api.middleware.body_limit import BodyLimitMiddleware
 from chipmark_api.middleware.error_handlers import register_error_handlers
 from chipmark_api.routes import auth, data, health, sync
-from chipmark_api.services.google_verifier import GoogleIdTokenVerifier, GoogleVerifier, create_caching_transport
+from chipmark_api.services.google_verifier import GoogleIdTokenVerifier, GoogleVerifier
 from chipmark_api.services.hashing import PasswordHasher
 from chipmark_api.services.mailer import Mailer, SmtpMailer
 
@@ -60,5 +60,5 @@ def create_production_app() -> FastAPI:
     return create_app(
         settings=settings,
         mailer=SmtpMailer(SmtpSettings()),
-        google_verifier=GoogleIdTokenVerifier(client_ids=settings.google_client_ids, transport=create_caching_transport()),
+        google_verifier=GoogleIdTokenVerifier(settings.google_client_ids),
     )

@@ -1,4 +1,4 @@
-import { GOOGLE_REDIRECT_URI } from '../src/services/device/googleRedirectUri';
+import { GOOGLE_REDIRECT_PATH } from '../src/services/device/googleRedirectUri';
 
 interface SystemLink {
     path: string;
@@ -8,7 +8,7 @@ interface SystemLink {
 
 /** Android delivers Google's redirect to the router as well as to expo-auth-session. Returning null keeps the current route. */
 export function redirectSystemPath({ path, initial }: SystemLink): string | null {
-    if (!path.startsWith(GOOGLE_REDIRECT_URI)) {
+    if (!path.includes(GOOGLE_REDIRECT_PATH)) {
         return path;
     }
     return initial ? '/' : null;

@@ -54,6 +54,7 @@ def main() -> None:
     try:
         if arguments.temporary_database:
             with create_temporary_database(settings.database_url) as database_url:
+                print(f"Temporary database: {make_url(database_url).database}", flush=True)
                 temporary_settings = DevSettings(database_url=database_url, auth_requests_per_address=UNLIMITED_AUTH_REQUESTS)
                 run_server(temporary_settings, host=arguments.host, port=arguments.port)
         else:

@@ -22,17 +22,20 @@ class TokenClaims:
     token_id: UUID
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_signing_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def issue_access_token(transaction: Session, *, settings: Settings, user_id: UUID) -> str:
     token = models.AccessToken(user_id=user_id, id=uuid4(), expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
     transaction.add(token)
     payload = {"sub": str(user_id), "jti": str(token.id), "exp": token.expires_at}
-    return jwt.encode(payload, settings.jwt_signing_key.get_secret_value(), algorithm=SIGNING_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings))
 
 
 def decode_access_token(settings: Settings, *, access_token: str) -> TokenClaims:
-    signing_key = settings.jwt_signing_key.get_secret_value()
     try:
-        payload = jwt.decode(access_token, signing_key, algorithms=[SIGNING_ALGORITHM], options={"require": ["exp", "sub", "jti"]})
+        payload = jwt.decode(access_token, load_signing_key(settings), options={"require": ["exp", "sub", "jti"]})
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.INVALID_TOKEN, "the bearer token is invalid or expired") from error
     return TokenClaims(user_id=UUID(payload["sub"]), token_id=UUID(payload["jti"]))

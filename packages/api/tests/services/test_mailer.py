@@ -1,0 +1,99 @@
+"""Runs the real mailer against an aiosmtpd server on loopback."""
+
+import email
+import email.policy
+import ssl
+
+import anyio
+import pytest
+import trustme
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+
+from chipmark_api.config import SmtpSettings
+from chipmark_api.enums import Language
+from chipmark_api.services.mailer import SmtpMailer
+from chipmark_api.services.reset_mail import build_reset_mail
+from dev.ports import LOOPBACK_HOST, find_free_port
+
+RESET_CODE = "01234567"
+MAIL = build_reset_mail(recipient="golfer@example.com", language=Language.EN, reset_code=RESET_CODE)
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.envelopes = []
+
+    async def handle_DATA(self, _server, _session, envelope):
+        self.envelopes.append(envelope)
+        return "250 OK"
+
+
+def deliver_mail(mail, *, server_options=None, **settings_overrides):
+    """Starts an SMTP server, sends mail to it, and returns the envelopes that it accepted."""
+    handler = RecordingHandler()
+    server = Controller(handler, hostname=LOOPBACK_HOST, port=find_free_port(), **server_options or {})
+    settings = SmtpSettings(host=server.hostname, port=server.port, sender="no-reply@example.com", **settings_overrides)
+    server.start()
+    try:
+        anyio.run(SmtpMailer(settings).send_mail, mail)
+    finally:
+        server.stop()
+    return handler.envelopes
+
+
+def authenticate_client(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=tuple(credentials) == (b"chipmark", b"smtp password"), handled=False)
+
+
+@pytest.fixture
+def tls_context(tmp_path, monkeypatch):
+    """A server context whose certificate the client trusts."""
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "ca.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "ca.pem"))
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    authority.issue_cert(LOOPBACK_HOST).configure_cert(tls_context)
+    return tls_context
+
+
+def test_mailer_addresses_the_envelope():
+    [envelope] = deliver_mail(MAIL, security="none")
+
+    assert (envelope.mail_from, envelope.rcpt_tos) == ("no-reply@example.com", ["golfer@example.com"])
+
+
+@pytest.mark.parametrize("language", list(Language))
+def test_reset_mail_arrives_with_its_text_unchanged(language):
+    mail = build_reset_mail(recipient="golfer@example.com", language=language, reset_code=RESET_CODE)
+
+    [envelope] = deliver_mail(mail, security="none")
+
+    message = email.message_from_bytes(envelope.content, policy=email.policy.default)
+    assert (message["Subject"], message.get_content().splitlines()) == (mail.subject, mail.body.splitlines())
+
+
+def test_mailer_authenticates_after_starttls(tls_context):
+    server_options = {
+        "tls_context": tls_context,
+        "require_starttls": True,
+        "auth_required": True,
+        "authenticator": authenticate_client,
+    }
+
+    assert len(deliver_mail(MAIL, server_options=server_options, username="chipmark", password="smtp password")) == 1
+
+
+def test_mailer_supports_implicit_tls(tls_context):
+    assert len(deliver_mail(MAIL, server_options={"ssl_context": tls_context}, security="tls")) == 1
+
+
+def test_mailer_refuses_a_server_without_starttls_by_default():
+    assert deliver_mail(MAIL) == []
+
+
+def test_delivery_failure_is_logged_without_the_reset_code(caplog):
+    deliver_mail(MAIL, server_options={"data_size_limit": 10}, security="none")
+
+    assert "SMTP delivery through 127.0.0.1" in caplog.text
+    assert RESET_CODE not in caplog.text

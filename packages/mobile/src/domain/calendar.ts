@@ -21,16 +21,11 @@ export function toSessionStart(date: Date): SessionStart {
 }
 
 /** Returns `yyyy-MM-ddTHH:mm:ss` as a clock at the session's location showed it. */
-function getWallClockTimestamp({ started_at, utc_offset_minutes }: SessionStart): string {
+export function getWallClockTimestamp({ started_at, utc_offset_minutes }: SessionStart): string {
     return new Date(Date.parse(started_at) + utc_offset_minutes * millisecondsInMinute).toISOString().slice(0, 19);
 }
 
 export const getSessionDate = memoizeByIdentity((session: SessionStart): LocalDate => getWallClockTimestamp(session).slice(0, 10));
-
-/** Returns a Date whose fields in the phone's time zone equal the session's wall-clock time. */
-export function getWallClockTime(session: SessionStart): Date {
-    return parseISO(getWallClockTimestamp(session));
-}
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
     return toLocalDate(addDays(parseISO(date), dayCount));

@@ -60,8 +60,9 @@ export function findMissBias(offsets: readonly Offset[]): Direction | 'balanced'
     return findDominantDirection(offsets) ?? 'balanced';
 }
 
+/** Null when there are fewer than 2 offsets. */
 export function calculateMeanOffset(offsets: readonly Offset[]): Offset | null {
-    if (offsets.length === 0) return null;
+    if (offsets.length < 2) return null;
     return {
         xCm: sumValues(offsets, ({ xCm }) => xCm) / offsets.length,
         yCm: sumValues(offsets, ({ yCm }) => yCm) / offsets.length,

@@ -1,6 +1,7 @@
-import { getTrailingRange, shiftDate } from './calendar';
+import { getTrailingRange, shiftDate, type DateRange } from './calendar';
 import { sumValues } from './collections';
 import { filterSessionsInRange, type History } from './history';
+import { listPeriods, type PeriodOptions } from './periods';
 import { calculatePointDifference, calculateTapInRate, summarizeTargetShots, type ShotTotals } from './shotSummary';
 import type { LocalDate, Session } from './types';
 
@@ -24,6 +25,10 @@ export function sumShotTotals(sessions: readonly Session[]): ShotTotals {
         shotCount: sumValues(summaries, (summary) => summary.shotCount),
         tapInCount: sumValues(summaries, (summary) => summary.tapInCount),
     };
+}
+
+export function sumShotTotalsByPeriod(history: History, options: PeriodOptions): (DateRange & ShotTotals)[] {
+    return listPeriods(options).map((period) => ({ ...period, ...sumShotTotals(filterSessionsInRange(history, period)) }));
 }
 
 /** Counts the shots of both modes. */

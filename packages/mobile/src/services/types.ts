@@ -1,6 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { Appearance } from '../domain/types';
 
 export type Unsubscribe = () => void;
 
@@ -60,6 +61,8 @@ export interface Services {
     fileSharing: FileSharing;
     /** Open for as long as it is mounted. */
     DateTimePicker: ComponentType<DateTimePickerProps>;
+    /** Applies `appearance` to the system's own views, such as pickers and the navigation bar. */
+    setNativeAppearance: (appearance: Appearance) => void;
     clock: Clock;
     generateId(): string;
 }

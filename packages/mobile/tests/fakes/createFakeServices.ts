@@ -55,6 +55,7 @@ export function createFakeServices({ api, clock = createFakeClock(), generateId 
             },
         },
         DateTimePicker: () => null,
+        setNativeAppearance: () => undefined,
         clock,
         generateId,
     };

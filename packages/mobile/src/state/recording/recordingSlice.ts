@@ -23,6 +23,7 @@ export const recordingSlice = createSlice({
         recordingResumed(state) {
             state.isInterrupted = false;
         },
+        recordingInterrupted: ({ current }) => (current?.shots.length ? { current, isInterrupted: true } : initialState),
         recordingDiscarded: () => initialState,
         shotRecorded(state, action: PayloadAction<Shot>) {
             state.current?.shots.push(action.payload);
@@ -46,4 +47,5 @@ export const recordingSlice = createSlice({
     },
 });
 
-export const { lastShotUndone, recordingDiscarded, recordingResumed, recordingStarted, shotRecorded } = recordingSlice.actions;
+export const { lastShotUndone, recordingDiscarded, recordingInterrupted, recordingResumed, recordingStarted, shotRecorded } =
+    recordingSlice.actions;

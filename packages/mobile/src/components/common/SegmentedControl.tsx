@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, radii, useAppTheme, type ColorRole } from '../../styles/theme';
+import { AppText } from './AppText';
+import type { OptionListProps } from './OptionList';
+
+const COLOR_ROLES = {
+    header: { track: 'headerContainer', label: 'onHeader', selected: 'onHeader', selectedLabel: 'header' },
+    surface: { track: 'surfaceVariant', label: 'onSurfaceVariant', selected: 'surface', selectedLabel: 'onSurface' },
+} satisfies Record<string, Record<string, ColorRole>>;
+
+interface SegmentedControlProps<Value> extends OptionListProps<Value> {
+    accessibilityLabel: string;
+    variant: keyof typeof COLOR_ROLES;
+}
+
+export function SegmentedControl<Value>({
+    options,
+    selectedValue,
+    onSelect,
+    accessibilityLabel,
+    variant,
+}: SegmentedControlProps<Value>): ReactNode {
+    const { colors } = useAppTheme();
+    const roles = COLOR_ROLES[variant];
+    return (
+        <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, { backgroundColor: colors[roles.track] }]}>
+            {options.map(({ value, label }) => {
+                const isSelected = value === selectedValue;
+                return (
+                    <TouchableRipple
+                        key={String(value)}
+                        borderless
+                        role="radio"
+                        aria-label={label}
+                        aria-checked={isSelected}
+                        onPress={() => onSelect(value)}
+                        style={styles.segment}
+                    >
+                        <View style={[styles.indicator, { backgroundColor: colors[isSelected ? roles.selected : 'transparent'] }]}>
+                            <AppText variant="titleSmall" color={isSelected ? roles.selectedLabel : roles.label}>
+                                {label}
+                            </AppText>
+                        </View>
+                    </TouchableRipple>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { flexDirection: 'row', borderRadius: radii.field },
+    segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 4, borderRadius: radii.field },
+    indicator: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 10, borderRadius: 10 },
+});

@@ -1,0 +1,32 @@
+import { clampValue } from '../../domain/limits';
+
+export const CHART_HEIGHT = 176;
+export const PLOT_LEFT = 42;
+export const PLOT_BOTTOM = CHART_HEIGHT - 28;
+
+const PLOT_TOP = 12;
+const POINT_INSET = 10;
+const TICK_STEP_PERCENT = 20;
+
+export interface LineChartScale {
+    tickRates: number[];
+    getX(index: number): number;
+    getY(rate: number): number;
+    getNearestIndex(x: number): number;
+}
+
+/** The y axis covers the non-null `rates` in steps of 20%, with room above and below. `rates` must have two items or more. */
+export function createLineChartScale(rates: readonly (number | null)[], width: number): LineChartScale {
+    const percentages = rates.filter((rate) => rate !== null).map((rate) => rate * 100);
+    const lowestTick = Math.max(0, Math.floor((Math.min(100, ...percentages) - 5) / TICK_STEP_PERCENT));
+    const highestTick = Math.min(100 / TICK_STEP_PERCENT, Math.ceil((Math.max(0, ...percentages) + 5) / TICK_STEP_PERCENT));
+    const toRate = (tick: number): number => (tick * TICK_STEP_PERCENT) / 100;
+    const firstX = PLOT_LEFT + POINT_INSET;
+    const stepWidth = (width - POINT_INSET - firstX) / (rates.length - 1);
+    return {
+        tickRates: Array.from({ length: highestTick - lowestTick + 1 }, (_, index) => toRate(lowestTick + index)),
+        getX: (index) => firstX + index * stepWidth,
+        getY: (rate) => PLOT_BOTTOM - ((rate - toRate(lowestTick)) / toRate(highestTick - lowestTick)) * (PLOT_BOTTOM - PLOT_TOP),
+        getNearestIndex: (x) => clampValue(Math.round((x - firstX) / stepWidth), 0, rates.length - 1),
+    };
+}

@@ -16,6 +16,16 @@ module.exports = defineConfig([
     {
         rules: {
             'import/order': ['error', { 'newlines-between': 'never', alphabetize: { order: 'asc', caseInsensitive: true } }],
+        },
+    },
+    {
+        files: ['**/*.config.js'],
+        languageOptions: { globals: { __dirname: 'readonly' } },
+    },
+    {
+        files: ['packages/mobile/index.tsx', 'packages/mobile/{app,src,dev}/**/*.{ts,tsx}'],
+        ignores: ['**/__tests__/**'],
+        rules: {
             'import/no-restricted-paths': [
                 'error',
                 {
@@ -30,16 +40,6 @@ module.exports = defineConfig([
                     ],
                 },
             ],
-        },
-    },
-    {
-        files: ['**/*.config.js'],
-        languageOptions: { globals: { __dirname: 'readonly' } },
-    },
-    {
-        files: ['packages/mobile/{app,src,dev}/**/*.{ts,tsx}'],
-        ignores: ['**/__tests__/**'],
-        rules: {
             '@typescript-eslint/no-explicit-any': 'error',
             '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
             'no-restricted-properties': [

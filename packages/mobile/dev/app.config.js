@@ -1,0 +1,11 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+    name,
+    slug,
+    version,
+    scheme,
+    orientation,
+    userInterfaceStyle,
+    web: { favicon: '../assets/favicon.png' },
+};

@@ -6,7 +6,7 @@ import { fetchChangedRows, postChanges } from './api/syncApi';
 import { buildPushBatch } from './pushBatch';
 import { applyServerWipe, mergeServerRows } from './serverRows';
 import { selectCheckpoint, selectPushableChanges } from './syncSelectors';
-import { changeRejected, changesDequeued, cursorChanged, syncCanceled, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+import { changeRejected, changesDequeued, cursorChanged, syncCancelled, syncFailed, syncStarted, syncSucceeded } from './syncSlice';
 
 function pullChangedRows(signal: AbortSignal): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
@@ -84,7 +84,7 @@ export function runSync(signal: AbortSignal): AppThunk<Promise<boolean>> {
             await dispatch(pushAndPull(signal));
             throwIfAborted(signal);
         } catch (error) {
-            dispatch(signal.aborted ? syncCanceled() : syncFailed());
+            dispatch(signal.aborted ? syncCancelled() : syncFailed());
             throw error;
         }
         dispatch(syncSucceeded({ syncedAt: clock.getCurrentTime().toISOString() }));

@@ -41,7 +41,7 @@ export const syncSlice = createSlice({
             state.isSyncing = false;
             state.hasLastSyncFailed = true;
         },
-        syncCanceled(state) {
+        syncCancelled(state) {
             state.isSyncing = false;
         },
         /** A newer change to the same row has another `id`, and stays queued. */
@@ -80,7 +80,7 @@ export const {
     changesDequeued,
     connectionChanged,
     cursorChanged,
-    syncCanceled,
+    syncCancelled,
     syncFailed,
     syncStarted,
     syncSucceeded,

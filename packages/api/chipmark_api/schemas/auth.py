@@ -16,8 +16,15 @@ def normalize_reset_code(value: str) -> str:
     return reset_code
 
 
+def normalize_email(email: str) -> str:
+    # Python's email package decodes MIME encoded words inside an address, which would send the mail to a different recipient.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email.lower()
+
+
 # EmailStr trims surrounding whitespace.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Password = Annotated[str, StringConstraints(max_length=limits.MAX_PASSWORD_LENGTH, pattern=WITHOUT_NUL_PATTERN), Field(repr=False)]
 NewPassword = Annotated[Password, Field(min_length=limits.MIN_PASSWORD_LENGTH)]
 

@@ -49,6 +49,10 @@ def test_reset_mail_is_in_the_requested_language(client, mailer, language, expec
     assert expected_text in mailer.sent_mails[0].body
 
 
+def test_reset_request_rejects_an_email_that_decodes_to_another_address(client):
+    assert get_error(request_reset(client, email="=?utf-8?q?golfer?=@example.com")) == (422, "invalid_email")
+
+
 def test_reset_code_has_8_digits(reset_code):
     assert re.fullmatch(r"[0-9]{8}", reset_code)
 

@@ -3,6 +3,7 @@
 import email
 import email.policy
 import ssl
+from dataclasses import replace
 
 import anyio
 import pytest
@@ -57,10 +58,11 @@ def tls_context(tmp_path, monkeypatch):
     return tls_context
 
 
-def test_mailer_addresses_the_envelope():
-    [envelope] = deliver_mail(MAIL, security="none")
+@pytest.mark.parametrize("recipient", ["golfer@example.com", "golfer's+tag@example.com", "żelazo@example.com"])
+def test_mailer_addresses_the_envelope(recipient):
+    [envelope] = deliver_mail(replace(MAIL, recipient=recipient), security="none")
 
-    assert (envelope.mail_from, envelope.rcpt_tos) == ("no-reply@example.com", ["golfer@example.com"])
+    assert (envelope.mail_from, envelope.rcpt_tos) == ("no-reply@example.com", [recipient])
 
 
 @pytest.mark.parametrize("language", list(Language))

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -15,7 +16,10 @@ from chipmark_api.services.google_verifier import GoogleIdTokenVerifier, GoogleV
 from chipmark_api.services.hashing import PasswordHasher
 from chipmark_api.services.mailer import Mailer, SmtpMailer
 
+# The default, 9, takes several times as long for a reply that is about a tenth smaller.
 GZIP_LEVEL = 4
+# At Python's default, the collector repeatedly scans the shots of a large reply while it is being built.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 @asynccontextmanager
@@ -33,7 +37,7 @@ def create_base_app() -> FastAPI:
         responses={"default": {"model": schemas.ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        redoc_url=None,
+        openapi_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
@@ -56,6 +60,7 @@ def create_app(*, settings: Settings, mailer: Mailer, google_verifier: GoogleVer
 
 
 def create_production_app() -> FastAPI:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = Settings()
     return create_app(
         settings=settings,

@@ -1,7 +1,7 @@
 """Loads an account's rows as API schemas. Sessions and shots are read as plain rows, which costs less than ORM objects."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -11,10 +11,10 @@ from sqlalchemy.orm import Session
 from chipmark_api import models, schemas
 
 
-def fetch_dicts(transaction: Session, query: Executable) -> list[dict[str, Any]]:
+def fetch_dicts(transaction: Session, query: Executable) -> Iterator[dict[str, Any]]:
     result = transaction.execute(query)
     column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    return (dict(zip(column_names, row, strict=True)) for row in result)
 
 
 def select_sessions(user_id: UUID) -> Select[*tuple[Any, ...]]:

@@ -12,7 +12,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str = Field(repr=False)
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 
 class Settings(DatabaseSettings):

@@ -36,9 +36,9 @@ def issue_access_token(transaction: Session, *, settings: Settings, user_id: UUI
 def decode_access_token(settings: Settings, *, access_token: str) -> TokenClaims:
     try:
         payload = jwt.decode(access_token, load_signing_key(settings), options={"require": ["exp", "sub", "jti"]})
-    except jwt.InvalidTokenError as error:
+        return TokenClaims(user_id=UUID(payload["sub"]), token_id=UUID(payload["jti"]))
+    except (jwt.InvalidTokenError, ValueError) as error:
         raise ApiError(ErrorCode.INVALID_TOKEN, "the bearer token is invalid or expired") from error
-    return TokenClaims(user_id=UUID(payload["sub"]), token_id=UUID(payload["jti"]))
 
 
 def verify_access_token(context: AppContext, *, access_token: str) -> TokenClaims:

@@ -52,8 +52,9 @@ def test_token_without_a_required_claim_is_rejected(anonymous_client, claims, cl
     assert get_error(pull_with_claims(anonymous_client, claims)) == (401, "invalid_token")
 
 
-def test_token_with_an_unknown_jti_is_rejected(anonymous_client, claims):
-    assert get_error(pull_with_claims(anonymous_client, claims | {"jti": generate_id()})) == (401, "invalid_token")
+@pytest.mark.parametrize("token_id", [generate_id(), "1"], ids=["UUID", "not a UUID"])
+def test_token_with_an_unknown_jti_is_rejected(anonymous_client, claims, token_id):
+    assert get_error(pull_with_claims(anonymous_client, claims | {"jti": token_id})) == (401, "invalid_token")
 
 
 def test_token_signed_with_another_key_is_rejected(anonymous_client, claims):

@@ -1,13 +1,13 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Connection, Engine, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 CONNECT_TIMEOUT_S = 5
 
 
-def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
+def create_database_engine(database_url: str, *, pool_size: int) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
@@ -18,6 +18,17 @@ def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
         # Python compares datetimes of one time zone by wall-clock time, which repeats when daylight saving time ends.
         connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_S},
     )
+
+
+@contextmanager
+def open_connection(database_url: str) -> Iterator[Connection]:
+    """Opens a single connection for migrations and administration, and closes it on exit."""
+    engine = create_database_engine(database_url, pool_size=1)
+    try:
+        with engine.connect() as connection:
+            yield connection
+    finally:
+        engine.dispose()
 
 
 class Database:

@@ -7,7 +7,7 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, make_url, text
 
-from chipmark_api.database import create_database_engine
+from chipmark_api.database import open_connection
 
 API_DIRECTORY = Path(__file__).parent.parent
 
@@ -19,12 +19,8 @@ def replace_database_name(database_url: str, database_name: str) -> str:
 @contextmanager
 def connect_to_server(database_url: str) -> Iterator[Connection]:
     """Connects to the maintenance database in autocommit mode, as CREATE DATABASE and DROP DATABASE require."""
-    engine = create_database_engine(replace_database_name(database_url, "postgres"))
-    try:
-        with engine.connect() as connection:
-            yield connection.execution_options(isolation_level="AUTOCOMMIT")
-    finally:
-        engine.dispose()
+    with open_connection(replace_database_name(database_url, "postgres")) as connection:
+        yield connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
 def create_database_if_missing(database_url: str) -> None:

@@ -1,9 +1,11 @@
+from dataclasses import replace
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import delete, text
 
-from chipmark_api.main import create_app
 from chipmark_api.models import Base
+from dev.app import create_dev_app
 from dev.config import DevSettings
 from dev.databases import create_temporary_database
 from dev.fakes import FakeGoogleVerifier
@@ -33,15 +35,22 @@ def google_verifier():
     return FakeGoogleVerifier()
 
 
-@pytest.fixture
-def app(settings, mailer, google_verifier):
-    """Requests commit for real; the tables are emptied after each test."""
-    app = create_app(settings=settings, mailer=mailer, google_verifier=google_verifier)
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    app = create_dev_app(build_settings(database_url=database_url))
     with TestClient(app):
         yield app
-        with app.state.context.database.begin_transaction() as transaction:
-            for table in reversed(Base.metadata.sorted_tables):
-                transaction.execute(delete(table))
+
+
+@pytest.fixture
+def app(shared_app, settings, mailer, google_verifier):
+    """Each test has its own settings and fakes. Requests commit for real, and the tables are emptied afterwards."""
+    context = replace(shared_app.state.context, settings=settings, mailer=mailer, google_verifier=google_verifier)
+    shared_app.state.context = context
+    yield shared_app
+    with context.database.begin_transaction() as transaction:
+        for table in reversed(Base.metadata.sorted_tables):
+            transaction.execute(delete(table))
 
 
 @pytest.fixture

@@ -5,8 +5,9 @@ from alembic.migration import MigrationContext
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
+from chipmark_api.database import open_connection
 from chipmark_api.models import Base
-from dev.databases import build_alembic_config
+from dev.databases import build_alembic_config, create_temporary_database
 from tests.api_requests import push_sessions
 from tests.factories import build_session
 
@@ -34,14 +35,13 @@ def test_migrations_match_the_constraints_and_enums_of_the_models(context):
         assert set(connection.execute(DEFINITIONS_QUERY)) == migrated_definitions
 
 
-def test_downgrade_removes_every_table_and_enum(database_url, execute_sql):
-    alembic_config = build_alembic_config(database_url)
+def test_downgrade_removes_every_table_and_enum(database_url):
+    query = text("SELECT typname FROM pg_type WHERE typnamespace = 'public'::regnamespace AND typtype IN ('c', 'e')")
+    with create_temporary_database(database_url) as temporary_url:
+        command.downgrade(build_alembic_config(temporary_url), "base")
 
-    command.downgrade(alembic_config, "base")
-    type_names = execute_sql("SELECT typname FROM pg_type WHERE typnamespace = 'public'::regnamespace AND typtype IN ('c', 'e')")
-    command.upgrade(alembic_config, "head")
-
-    assert type_names == ["alembic_version"]
+        with open_connection(temporary_url) as connection:
+            assert connection.scalars(query).all() == ["alembic_version"]
 
 
 @pytest.mark.parametrize(

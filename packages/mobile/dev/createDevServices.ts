@@ -7,6 +7,7 @@ import { createDeviceServices } from '../src/services/device/createDeviceService
 import { createGoogleSignIn } from '../src/services/device/googleSignIn';
 import type { GoogleSignIn, Services } from '../src/services/types';
 import { browserServices } from './browser/browserServices';
+import { createFakeStorage } from './createFakeStorage';
 import { DEV_GOOGLE_ID_TOKEN } from './fakeApi/createFakeApi';
 
 const API_PORT = 8000;
@@ -26,13 +27,15 @@ function createDevGoogleSignIn(): GoogleSignIn {
     return clientId ? createGoogleSignIn(clientId) : { requestIdToken: async () => DEV_GOOGLE_ID_TOKEN };
 }
 
-/** With `adapter`, requests go to the fake API instead of the network. */
+/** With `adapter`, requests go to the fake API. Its accounts last until a reload, so the phone's storage is in memory too. */
 export function createDevServices(adapter: AxiosAdapter | undefined): Services {
+    const memoryStorage = createFakeStorage();
     return {
         ...createDeviceServices(),
         apiClient: createApiClient({ baseURL: getDevApiUrl(), adapter }),
         googleSignIn: createDevGoogleSignIn(),
         DateTimePicker: NativeDateTimePicker,
         ...(isBrowser && browserServices),
+        ...(adapter && { storage: memoryStorage, tokenStore: memoryStorage }),
     };
 }

@@ -18,6 +18,8 @@ export const browserServices: Pick<Services, 'tokenStore' | 'fileSharing' | 'Dat
             link.click();
             URL.revokeObjectURL(link.href);
         },
+        // A download leaves no copy in the app.
+        deleteSharedFiles: async () => undefined,
     },
     DateTimePicker: BrowserDateTimePicker,
     setNativeAppearance(appearance) {

@@ -35,6 +35,8 @@ export interface SharedFile {
 
 export interface FileSharing {
     shareFile(file: SharedFile): Promise<void>;
+    /** Deletes the app's own copies of the files that it has shared. */
+    deleteSharedFiles(): Promise<void>;
 }
 
 export interface DateTimePickerProps {

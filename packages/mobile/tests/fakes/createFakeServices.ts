@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeStorage, type FakeStorage } from '../../dev/createFakeStorage';
 import { DEV_GOOGLE_ID_TOKEN, type FakeApi } from '../../dev/fakeApi/createFakeApi';
 import { createApiClient } from '../../src/services/apiClient';
 import type { Services, SharedFile } from '../../src/services/types';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
-import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 
 export interface FakeServicesOptions {
     api: FakeApi;
@@ -52,6 +52,9 @@ export function createFakeServices({ api, clock = createFakeClock(), generateId 
         fileSharing: {
             async shareFile(file) {
                 sharedFiles.push(file);
+            },
+            async deleteSharedFiles() {
+                sharedFiles.length = 0;
             },
         },
         DateTimePicker: () => null,

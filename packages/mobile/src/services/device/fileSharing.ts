@@ -27,4 +27,8 @@ async function shareFile({ name, mimeType, content }: SharedFile): Promise<void>
     await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifier });
 }
 
-export const deviceFileSharing: FileSharing = { shareFile };
+async function deleteSharedFiles(): Promise<void> {
+    Object.values(FILE_FORMATS).forEach(({ directoryName }) => createEmptyCacheDirectory(directoryName));
+}
+
+export const deviceFileSharing: FileSharing = { shareFile, deleteSharedFiles };

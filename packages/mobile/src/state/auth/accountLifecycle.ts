@@ -37,12 +37,13 @@ export function openAccount(credentials: Credentials, { data, unreadableEntries 
 }
 
 export function closeAccount({ reason, shouldEraseData }: { reason: SignOutReason | null; shouldEraseData: boolean }): AppThunk {
-    return (dispatch, getState, { storage, syncScheduler, tokenStore, writeQueue }) => {
+    return (dispatch, getState, { fileSharing, storage, syncScheduler, tokenStore, writeQueue }) => {
         const account = selectAccount(getState());
         if (!account) return;
         syncScheduler.cancel();
         dispatch(signedOut(reason));
         if (shouldEraseData) writeQueue.enqueue(() => eraseAccountData(storage, account.userId));
+        writeQueue.enqueue(() => fileSharing.deleteSharedFiles());
         // The token goes last: if the app is killed earlier, the next launch gets the same 401 and completes the erasure.
         writeQueue.enqueue(() => tokenStore.deleteToken());
     };

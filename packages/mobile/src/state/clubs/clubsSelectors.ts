@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isClubActive } from '../../domain/clubs';
-import { sortByTimestamp } from '../../domain/exportFile';
+import { sortByTimestamp } from '../../domain/collections';
 import type { Club } from '../../domain/types';
 import type { RootState } from '../store';
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { createDeviceServices } from '../createDeviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,4 +25,15 @@ it('reads the system time at each call', () => {
 
 it('generates ids with the native UUID generator', () => {
     expect(createDeviceServices().generateId()).toBe('3b241101-e2bb-4255-8caf-4136c566a962');
+});
+
+it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+] as const)('applies the appearance %s as the color scheme %s', (appearance, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createDeviceServices().setNativeAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

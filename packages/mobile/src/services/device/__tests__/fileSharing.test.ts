@@ -64,3 +64,12 @@ it('rejects when the share sheet fails to open', async () => {
 
     await expect(deviceFileSharing.shareFile(JSON_FILE)).rejects.toThrow('no view controller');
 });
+
+it('deletes the files of both types on request', async () => {
+    await deviceFileSharing.shareFile(JSON_FILE);
+    await deviceFileSharing.shareFile(CSV_FILE);
+
+    await deviceFileSharing.deleteSharedFiles();
+
+    expect(listFileNames(Paths.cache)).toEqual([]);
+});

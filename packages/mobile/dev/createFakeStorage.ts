@@ -1,4 +1,4 @@
-import type { KeyValueStorage, TokenStore } from '../../src/services/types';
+import type { KeyValueStorage, TokenStore } from '../src/services/types';
 
 /** A phone's AsyncStorage and SecureStore. As on iOS, a multiSet or multiRemove is not atomic. */
 export interface FakeStorage extends KeyValueStorage, TokenStore {

@@ -12,7 +12,7 @@ export default function SessionsScreen(): ReactNode {
     const { t } = useTranslation();
     const isPartlyRestored = useAppSelector((state) => selectIsRestoring(state) && selectHistory(state).length > 0);
     return (
-        <ScreenFrame isTab>
+        <ScreenFrame hasBottomInset={false}>
             <ScreenHeader title={t('tabs.sessions')} note={isPartlyRestored ? t('status.restoring') : undefined} />
             <StatusBanner />
             <SessionList />

@@ -25,3 +25,8 @@ export function memoizeByIdentity<Input extends object, Result>(calculate: (inpu
         return result;
     };
 }
+
+/** Returns a copy of `rows` in ascending order of `getTimestamp`, then of `id`, which is the server's order. */
+export function sortByTimestamp<Row extends { id: string }>(rows: readonly Row[], getTimestamp: (row: Row) => string): Row[] {
+    return [...rows].sort((first, second) => (getTimestamp(first) + first.id < getTimestamp(second) + second.id ? -1 : 1));
+}

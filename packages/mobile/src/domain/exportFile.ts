@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 import type { components } from '../services/apiTypes.generated';
 import { getSessionDate } from './calendar';
+import { sortByTimestamp } from './collections';
 import type { Club, Profile, Session } from './types';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -17,11 +18,6 @@ export interface AccountRows {
     profile: Profile;
     clubs: readonly Club[];
     sessions: readonly Session[];
-}
-
-/** Returns a copy of `rows` in ascending order of `getTimestamp`, then of `id`, which is the server's order. */
-export function sortByTimestamp<Row extends { id: string }>(rows: readonly Row[], getTimestamp: (row: Row) => string): Row[] {
-    return [...rows].sort((first, second) => (getTimestamp(first) + first.id < getTimestamp(second) + second.id ? -1 : 1));
 }
 
 /** A deleted club is exported only while a session refers to it. */

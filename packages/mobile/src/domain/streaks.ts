@@ -4,6 +4,9 @@ import { getSessionDate, getWeekRange } from './calendar';
 import type { History } from './history';
 import type { LocalDate } from './types';
 
+/** UTC offsets differ by up to 28 hours, so an earlier session can have a local date that is up to two days later. */
+const MAX_DATE_REORDERING_DAYS = 2;
+
 interface StreakRule {
     /** The last day of the current period. */
     endDate: LocalDate;
@@ -11,23 +14,17 @@ interface StreakRule {
     requiredSessionCount: number;
 }
 
-/** Counts sessions by period: index 0 is the current period, 1 the one before. Reading stops at a gap that ends any streak. */
-function countSessionsByPeriod(history: History, { endDate, daysPerPeriod }: StreakRule): number[] {
-    const sessionCounts: number[] = [];
+/** Counts consecutive periods with enough sessions. The current period, index 0, can extend the streak but cannot break it. */
+function calculateStreak(history: History, { endDate, daysPerPeriod, requiredSessionCount }: StreakRule): number {
+    const sessionCounts = new Map<number, number>();
+    const isComplete = (periodIndex: number): boolean => (sessionCounts.get(periodIndex) ?? 0) >= requiredSessionCount;
     for (const session of history) {
         const daysAgo = (Date.parse(endDate) - Date.parse(getSessionDate(session))) / millisecondsInDay;
         const periodIndex = Math.floor(daysAgo / daysPerPeriod);
-        // UTC offsets differ by up to 28 hours, so a later item can still fill one of the two preceding periods.
-        if (periodIndex > sessionCounts.length + 3) break;
-        if (periodIndex >= 0) sessionCounts[periodIndex] = (sessionCounts[periodIndex] ?? 0) + 1;
+        const fullyCountedIndex = periodIndex - MAX_DATE_REORDERING_DAYS - 1;
+        if (fullyCountedIndex > 0 && !isComplete(fullyCountedIndex)) break;
+        sessionCounts.set(periodIndex, (sessionCounts.get(periodIndex) ?? 0) + 1);
     }
-    return sessionCounts;
-}
-
-/** Counts consecutive periods with enough sessions. The current period can extend the streak but cannot break it. */
-function calculateStreak(history: History, rule: StreakRule): number {
-    const sessionCounts = countSessionsByPeriod(history, rule);
-    const isComplete = (periodIndex: number): boolean => (sessionCounts[periodIndex] ?? 0) >= rule.requiredSessionCount;
     let earlierPeriodCount = 0;
     while (isComplete(earlierPeriodCount + 1)) earlierPeriodCount += 1;
     return earlierPeriodCount + (isComplete(0) ? 1 : 0);

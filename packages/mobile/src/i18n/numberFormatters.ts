@@ -43,7 +43,9 @@ export function createNumberFormatters(
         formatDistance: (distanceM, unitSystem) => formatDistances([distanceM], unitSystem),
         formatDistanceBand: ({ minDistanceM, maxDistanceM }) => formatDistances([minDistanceM, maxDistanceM]),
         formatProximity(distanceCm) {
-            if (isImperial) return t('units.feet', { value: decimalFormat.format(distanceCm / CENTIMETRES_PER_FOOT) });
+            // Rounding up keeps a ball just outside the tap-in zone from reading as 3 ft.
+            const distanceFt = Math.ceil((distanceCm / CENTIMETRES_PER_FOOT) * 10) / 10;
+            if (isImperial) return t('units.feet', { value: decimalFormat.format(distanceFt) });
             if (Math.round(distanceCm) < 100) return t('units.centimetres', { value: integerFormat.format(distanceCm) });
             return t('units.metres', { value: decimalFormat.format(distanceCm / 100) });
         },

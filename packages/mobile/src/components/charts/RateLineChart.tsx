@@ -10,7 +10,7 @@ import { useAppTheme } from '../../styles/theme';
 import { DrawingLabel } from '../puttingGreen/DrawingLabel';
 import { CHART_HEIGHT, createLineChartScale, PLOT_BOTTOM, PLOT_LEFT } from './lineChartGeometry';
 
-const AXIS_LABEL_INTERVAL = 4;
+const AXIS_LABEL_POSITIONS = [0, 1 / 3, 2 / 3, 1];
 
 interface RateLineChartProps {
     /** A null rate has no point. At least one must be non-null. */
@@ -29,6 +29,7 @@ export function RateLineChart({ rates, axisLabels, selectedIndex, selectionSumma
     const width = useScreenSize().cardContentWidth;
     const { tickRates, getX, getY, getNearestIndex } = createLineChartScale(rates, width);
     const lastIndex = rates.length - 1;
+    const labeledIndexes = AXIS_LABEL_POSITIONS.map((position) => Math.round(position * lastIndex));
     const points = rates.flatMap((rate, index) => (rate === null ? [] : [{ index, x: getX(index), y: getY(rate) }]));
     const selectedPoint = points.find(({ index }) => index === selectedIndex);
     const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join(' L')}`;
@@ -66,7 +67,7 @@ export function RateLineChart({ rates, axisLabels, selectedIndex, selectionSumma
                     ))}
                     {axisLabels.map(
                         (label, index) =>
-                            (lastIndex - index) % AXIS_LABEL_INTERVAL === 0 && (
+                            labeledIndexes.includes(index) && (
                                 <DrawingLabel
                                     key={index}
                                     x={index === lastIndex ? width : getX(index)}

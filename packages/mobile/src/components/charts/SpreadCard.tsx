@@ -47,7 +47,7 @@ interface SpreadCardProps {
 export const SpreadCard = memo(function SpreadCard({ shots, caption }: SpreadCardProps): ReactNode {
     const { t } = useTranslation();
     const { cardContentWidth } = useScreenSize();
-    const { navy, white } = drawingColors;
+    const { amber, navy, white } = drawingColors;
     const { tapInCount, zoneCounts } = summarizeTargetShots(shots);
     const offsets = listMissOffsets(shots);
     const viewport = createGreenViewport(
@@ -62,11 +62,19 @@ export const SpreadCard = memo(function SpreadCard({ shots, caption }: SpreadCar
         <SurfaceCard title={t('spread.title')} subtitle={offsets.length === 0 ? t('spread.allHoled') : biasSentence}>
             <View accessible role="img" aria-label={t('spread.summary', { tapInCount, outCount: zoneCounts.out })}>
                 <PuttingGreen variant="map" viewport={viewport} offsets={offsets}>
+                    {zoneCounts.holed > 0 && (
+                        <Circle cx={viewport.center.x} cy={viewport.center.y} r={5} fill={amber} stroke={navy} strokeWidth={2} />
+                    )}
                     {meanOffset && <MeanMarker {...toPoint(viewport, meanOffset)} />}
                 </PuttingGreen>
             </View>
             {offsets.length > 0 && (
                 <View aria-hidden style={styles.legend}>
+                    {zoneCounts.holed > 0 && (
+                        <LegendItem label={t('zones.holed')}>
+                            <Circle r={6} fill={amber} stroke={navy} strokeWidth={2} />
+                        </LegendItem>
+                    )}
                     <LegendItem label={t('zones.tapIn')}>
                         <Circle r={6} fill={white} stroke={navy} strokeWidth={1.4} />
                     </LegendItem>

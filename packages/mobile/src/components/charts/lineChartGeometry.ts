@@ -7,6 +7,7 @@ export const PLOT_BOTTOM = CHART_HEIGHT - 28;
 const PLOT_TOP = 12;
 const POINT_INSET = 10;
 const TICK_STEP_PERCENT = 20;
+const MIN_STEP_COUNT = 3;
 
 export interface LineChartScale {
     tickRates: number[];
@@ -18,8 +19,10 @@ export interface LineChartScale {
 /** The y axis covers the non-null `rates` in steps of 20%, with room above and below. `rates` must have two items or more. */
 export function createLineChartScale(rates: readonly (number | null)[], width: number): LineChartScale {
     const percentages = rates.filter((rate) => rate !== null).map((rate) => rate * 100);
-    const lowestTick = Math.max(0, Math.floor((Math.min(100, ...percentages) - 5) / TICK_STEP_PERCENT));
-    const highestTick = Math.min(100 / TICK_STEP_PERCENT, Math.ceil((Math.max(0, ...percentages) + 5) / TICK_STEP_PERCENT));
+    const tickAboveData = Math.ceil((Math.max(...percentages) + 5) / TICK_STEP_PERCENT);
+    const tickBelowData = Math.floor((Math.min(...percentages) - 5) / TICK_STEP_PERCENT);
+    const highestTick = clampValue(tickAboveData, MIN_STEP_COUNT, 100 / TICK_STEP_PERCENT);
+    const lowestTick = clampValue(tickBelowData, 0, highestTick - MIN_STEP_COUNT);
     const toRate = (tick: number): number => (tick * TICK_STEP_PERCENT) / 100;
     const firstX = PLOT_LEFT + POINT_INSET;
     const stepWidth = (width - POINT_INSET - firstX) / (rates.length - 1);

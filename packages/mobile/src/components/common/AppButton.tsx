@@ -6,6 +6,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { TONES, type Tone } from './tones';
 
+const MAX_LABEL_SCALE = 1.3;
 const LABEL_VARIANTS = { small: 'titleSmall', medium: 'titleMedium', large: 'titleLarge' } satisfies Record<string, TextVariant>;
 
 interface AppButtonProps {
@@ -18,7 +19,8 @@ interface AppButtonProps {
     isDisabled?: boolean;
     isPending?: boolean;
     isSelected?: boolean;
-    accessibilityLabel?: string;
+    /** Shows `icon` only. Screen readers still get `label`. */
+    isLabelHidden?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +35,7 @@ export function AppButton(props: AppButtonProps): ReactNode {
         <TouchableRipple
             borderless
             role="button"
-            aria-label={props.accessibilityLabel ?? label}
+            aria-label={label}
             aria-busy={isPending}
             aria-selected={props.isSelected}
             disabled={isDisabled || isPending}
@@ -49,9 +51,17 @@ export function AppButton(props: AppButtonProps): ReactNode {
             <View style={styles.content}>
                 {isPending && <ActivityIndicator size={20} color={colors[content]} />}
                 {icon && !isPending && <AppIcon name={icon} color={content} size={iconSize} />}
-                <AppText variant={LABEL_VARIANTS[size]} color={content} align="center" style={styles.label}>
-                    {label}
-                </AppText>
+                {!props.isLabelHidden && (
+                    <AppText
+                        variant={LABEL_VARIANTS[size]}
+                        color={content}
+                        align="center"
+                        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                        style={styles.label}
+                    >
+                        {label}
+                    </AppText>
+                )}
                 {trailingIcon && <AppIcon name={trailingIcon} color={content} size={iconSize} />}
             </View>
         </TouchableRipple>

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useAppTheme, type ColorRole, type TextVariant } from '../../styles/theme';
 
 export const MAX_TEXT_SCALE = 1.5;
-const MAX_LARGE_TEXT_SCALE = 1.15;
+export const MAX_LARGE_TEXT_SCALE = 1.15;
 const LARGE_TEXT_SIZE = 20;
 
 export interface AppTextProps extends TextProps {

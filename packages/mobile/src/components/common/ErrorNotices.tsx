@@ -21,7 +21,7 @@ export function ErrorNotices(): ReactNode {
             position="top"
             duration={NOTICE_DURATION_MS}
             statusBarHeight={insets.top}
-            style={{ backgroundColor: colors.error }}
+            style={{ backgroundColor: colors.error, paddingVertical: 12 }}
             titleStyle={[fonts.titleSmall, { color: colors.onError }]}
         />
     );

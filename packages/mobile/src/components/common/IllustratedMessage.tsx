@@ -26,12 +26,13 @@ export function IllustratedMessage({ title, hint, children }: IllustratedMessage
                     {hint}
                 </Caption>
             </View>
-            {children}
+            {children && <View style={styles.action}>{children}</View>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     message: { flexGrow: 1, gap: 20, padding: 16 },
+    action: { minWidth: 190 },
     text: { gap: 8, alignSelf: 'stretch' },
 });

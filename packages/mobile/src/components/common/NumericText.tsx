@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useAppTheme, type TextVariant } from '../../styles/theme';
-import { AppText, type AppTextProps } from './AppText';
+import { MAX_LARGE_TEXT_SCALE, type AppTextProps } from './AppText';
 
 const PERCENT_SIGN_SCALE = 0.55;
 const MIN_PERCENT_SIGN_SIZE = 13;
@@ -11,19 +11,25 @@ interface NumericTextProps extends AppTextProps {
     children: string;
 }
 
-/** Shows a formatted number with tabular digits and a smaller percent sign. */
-export function NumericText({ children, style, ...textProps }: NumericTextProps): ReactNode {
-    const { fonts } = useAppTheme();
+/** Shows a formatted number with tabular digits and a smaller percent sign. It sets no line height, which the sign would inherit. */
+export function NumericText({ variant, color = 'onSurface', align, style, children, ...textProps }: NumericTextProps): ReactNode {
+    const { colors, fonts } = useAppTheme();
+    const { fontFamily, fontSize } = fonts[variant];
     const [digits, percentSign] = children.split(/(\s?%)$/);
-    const fontSize = Math.max(MIN_PERCENT_SIGN_SIZE, fonts[textProps.variant].fontSize * PERCENT_SIGN_SCALE);
     return (
-        <AppText {...textProps} style={[styles.digits, style]}>
+        <Text
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+            style={[styles.digits, { fontFamily, fontSize, color: colors[color], textAlign: align }, style]}
+            {...textProps}
+        >
             {digits}
-            {percentSign && <Text style={{ fontSize }}>{percentSign}</Text>}
-        </AppText>
+            {percentSign && (
+                <Text style={{ fontSize: Math.max(MIN_PERCENT_SIGN_SIZE, fontSize * PERCENT_SIGN_SCALE) }}>{percentSign}</Text>
+            )}
+        </Text>
     );
 }
 
 const styles = StyleSheet.create({
-    digits: { fontVariant: ['tabular-nums'] },
+    digits: { fontVariant: ['tabular-nums'], includeFontPadding: false },
 });

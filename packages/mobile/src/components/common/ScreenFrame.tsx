@@ -5,17 +5,17 @@ import { layout } from '../../styles/layout';
 import { useAppTheme } from '../../styles/theme';
 
 interface ScreenFrameProps {
-    /** The tab bar already covers the bottom inset. */
-    isTab?: boolean;
+    /** False above the tab bar, and for content that scrolls under the home indicator. */
+    hasBottomInset?: boolean;
     children: ReactNode;
 }
 
 /** Keeps `children` inside the safe area, with the header's colour behind the status bar. */
-export function ScreenFrame({ isTab = false, children }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({ hasBottomInset = true, children }: ScreenFrameProps): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     return (
-        <View style={[layout.fill, { backgroundColor: colors.background, paddingBottom: isTab ? 0 : insets.bottom }]}>
+        <View style={[layout.fill, { backgroundColor: colors.background, paddingBottom: hasBottomInset ? insets.bottom : 0 }]}>
             <View style={{ height: insets.top, backgroundColor: colors.header }} />
             {children}
         </View>

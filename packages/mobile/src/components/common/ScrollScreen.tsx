@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { spacing, useAppTheme } from '../../styles/theme';
 import { ScreenFrame } from './ScreenFrame';
@@ -19,10 +20,12 @@ interface ScrollScreenProps {
 
 export function ScrollScreen({ header, summary, footer, isTab, children }: ScrollScreenProps): ReactNode {
     const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const scrollInset = isTab || footer ? 0 : insets.bottom;
     return (
-        <ScreenFrame isTab={isTab}>
+        <ScreenFrame hasBottomInset={!isTab && footer !== undefined}>
             {header}
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={layout.grow}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={[layout.grow, { paddingBottom: scrollInset }]}>
                 {summary && <View style={[styles.summary, { backgroundColor: colors.header }]}>{summary}</View>}
                 <StatusBanner />
                 <View style={styles.content}>{children}</View>

@@ -50,6 +50,6 @@ export function TextField({ label, icon, hint, errorMessage, ...inputProps }: Te
 const styles = StyleSheet.create({
     field: { gap: 6 },
     outline: { borderRadius: radii.field },
-    contentBesideIcon: { paddingLeft: 48 },
+    contentBesideIcon: { marginLeft: 32 },
     icon: { position: 'absolute', top: 0, bottom: 0, left: 16, justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -5,7 +5,8 @@ import type { PeriodOptions } from '../../domain/periods';
 import { calculateTapInRate } from '../../domain/shotSummary';
 import { sumShotTotalsByPeriod } from '../../domain/totals';
 import { useLocale } from '../../hooks/useLocale';
-import { joinLabels } from '../../i18n/joinLabels';
+import { useScreenSize } from '../../hooks/useScreenSize';
+import { joinLabels, LABEL_SEPARATOR } from '../../i18n/joinLabels';
 import { RateLineChart } from '../charts/RateLineChart';
 import { NumericText } from '../common/NumericText';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -20,6 +21,7 @@ interface RateTrendCardProps {
 export function RateTrendCard({ sessions, periodOptions, children }: RateTrendCardProps): ReactNode {
     const { t } = useTranslation();
     const { formatDayOfMonth, formatMonthAndYear, formatPercent, formatRelativeDay, formatShortMonth } = useLocale();
+    const { isNarrow } = useScreenSize();
     const [touchedIndex, setTouchedIndex] = useState<number>();
     const periods = useMemo(() => sumShotTotalsByPeriod(sessions, periodOptions), [sessions, periodOptions]);
     const selectedIndex = touchedIndex ?? periods.findLastIndex(({ shotCount }) => shotCount > 0);
@@ -33,7 +35,8 @@ export function RateTrendCard({ sessions, periodOptions, children }: RateTrendCa
         months: formatMonthAndYear(startDate),
     };
     const shotSummary = shotCount === 0 ? t('insights.noTargetShots') : t('insights.tapInShare', { tapInCount, count: shotCount });
-    const subtitle = joinLabels(periodNames[periodOptions.unit], shotSummary);
+    // A subtitle that wraps for some periods only would move the chart under the finger.
+    const subtitle = [periodNames[periodOptions.unit], shotSummary].join(isNarrow ? '\n' : LABEL_SEPARATOR);
     const rate = formatPercent(calculateTapInRate(selectedPeriod));
     const formatAxisLabel = periodOptions.unit === 'months' ? formatShortMonth : formatDayOfMonth;
     return (

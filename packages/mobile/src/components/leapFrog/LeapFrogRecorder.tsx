@@ -5,6 +5,7 @@ import { calculateLeapFrogScore, isNewBestRun } from '../../domain/leapFrogScore
 import type { LeapResult } from '../../domain/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { joinLabels } from '../../i18n/joinLabels';
 import { selectToday } from '../../state/app/appSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -26,6 +27,7 @@ import { LadderDrawing } from './LadderDrawing';
 export function LeapFrogRecorder({ recording }: RecorderProps): ReactNode {
     const { t } = useTranslation();
     const { formatCount } = useLocale();
+    const { isNarrow } = useScreenSize();
     const dispatch = useAppDispatch();
     const history = useAppSelector(selectHistory);
     const today = useAppSelector(selectToday);
@@ -59,6 +61,7 @@ export function LeapFrogRecorder({ recording }: RecorderProps): ReactNode {
         <AppButton
             label={t('common.undo')}
             icon="undo"
+            isLabelHidden={isNarrow}
             tone="outlined"
             size="small"
             isDisabled={recording.shots.length === 0}

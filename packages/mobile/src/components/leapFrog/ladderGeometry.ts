@@ -7,9 +7,6 @@ const BOTTOM_MARGIN = 34;
 const MIN_BALL_RADIUS = 10;
 const MAX_BALL_RADIUS = 15;
 
-/** The line labels take this share of the width, on the left. */
-const LABEL_SHARE = 0.44;
-
 export interface LadderLayout {
     ballRadius: number;
     stepHeight: number;
@@ -21,9 +18,9 @@ export interface LadderLayout {
 /** Fits steps 0 to `highestStep` into `size`. When one column would make the balls overlap, they cycle through several. */
 export function createLadderLayout({ width, height }: Size, highestStep: number): LadderLayout {
     const stepHeight = Math.max(1, height - TOP_MARGIN - BOTTOM_MARGIN) / Math.max(MIN_STEP_COUNT, highestStep);
-    const ballRadius = clampValue(stepHeight / 2 - 1, MIN_BALL_RADIUS, MAX_BALL_RADIUS);
+    const ballRadius = clampValue(stepHeight * 0.38, MIN_BALL_RADIUS, MAX_BALL_RADIUS);
     const columnCount = Math.ceil((2 * ballRadius) / stepHeight);
-    const firstColumnX = columnCount <= 3 ? width / 2 : width * LABEL_SHARE;
+    const firstColumnX = width / 2;
     const columnWidth = Math.min(3 * ballRadius, (width - firstColumnX - ballRadius) / columnCount);
     return {
         ballRadius,

@@ -70,5 +70,5 @@ export function RecentRate(): ReactNode {
 
 const styles = StyleSheet.create({
     text: { flex: 1, alignItems: 'flex-start', gap: 6 },
-    rate: { marginVertical: -8 },
+    rate: { marginTop: -12, marginBottom: -10 },
 });

@@ -20,13 +20,21 @@ interface StartModeButtonProps {
 export function StartModeButton({ mode }: StartModeButtonProps): ReactNode {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const { isShort } = useScreenSize();
+    const { isNarrow, isShort } = useScreenSize();
     const { icon, tone } = MODE_STYLES[mode];
     const { background, content } = TONES[tone];
     const name = t(`modes.${mode}.name`);
     const description = t(`modes.${mode}.description`);
     if (isShort)
-        return <AppButton label={name} icon={icon} tone={tone} onPress={() => openSetup(mode)} style={styles.compactButton} />;
+        return (
+            <AppButton
+                label={name}
+                icon={isNarrow ? undefined : icon}
+                tone={tone}
+                onPress={() => openSetup(mode)}
+                style={styles.compactButton}
+            />
+        );
     return (
         <TouchableRipple
             borderless

@@ -1,31 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getSessionDate, getWeekRange } from '../../domain/calendar';
 import { filterSessionsInRange } from '../../domain/history';
 import { calculateDayStreak, calculateGoalStreak } from '../../domain/streaks';
 import { useLocale } from '../../hooks/useLocale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { selectToday } from '../../state/app/appSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectWeeklyGoal } from '../../state/profile/profileSelectors';
 import { selectHistory } from '../../state/sessions/sessionsSelectors';
 import { layout } from '../../styles/layout';
-import { useAppTheme } from '../../styles/theme';
 import { GoalRing } from '../charts/GoalRing';
-import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Caption } from '../common/Caption';
-import { NumericText } from '../common/NumericText';
 import { Row } from '../common/Row';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { DayStreak } from './DayStreak';
 import { WeekDays } from './WeekDays';
 
 const MIN_GOAL_STREAK_SHOWN = 2;
 
 export function WeekCard(): ReactNode {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
-    const { weekStartsOn, formatCount } = useLocale();
+    const { isNarrow } = useScreenSize();
+    const { weekStartsOn } = useLocale();
     const history = useAppSelector(selectHistory);
     const today = useAppSelector(selectToday);
     const weeklyGoal = useAppSelector(selectWeeklyGoal);
@@ -45,31 +44,16 @@ export function WeekCard(): ReactNode {
             <Row gap={10}>
                 <GoalRing sessionCount={sessions.length} weeklyGoal={weeklyGoal} />
                 <View style={layout.fill}>
-                    <AppText role="heading" variant="titleMedium" maxFontSizeMultiplier={1.2}>
+                    <AppText role="heading" variant="titleMedium">
                         {t('practice.thisWeek')}
                     </AppText>
                     <Caption>{describeGoal()}</Caption>
                     {goalStreak >= MIN_GOAL_STREAK_SHOWN && <Caption>{t('practice.goalStreak', { count: goalStreak })}</Caption>}
                 </View>
-                <View
-                    accessible
-                    aria-label={`${t('practice.dayStreak')}: ${dayStreak}`}
-                    style={[styles.streak, { borderColor: colors.outlineVariant }]}
-                >
-                    <Row gap={2}>
-                        <AppIcon name="fire" size={26} color={dayStreak > 0 ? 'holed' : 'outline'} />
-                        <NumericText variant="headlineLarge">{formatCount(dayStreak)}</NumericText>
-                    </Row>
-                    <Caption variant="labelMedium" maxFontSizeMultiplier={1}>
-                        {t('practice.dayStreak')}
-                    </Caption>
-                </View>
+                {!isNarrow && <DayStreak dayCount={dayStreak} direction="column" />}
             </Row>
             <WeekDays startDate={week.startDate} today={today} sessionDates={sessions.map(getSessionDate)} />
+            {isNarrow && <DayStreak dayCount={dayStreak} direction="row" />}
         </SurfaceCard>
     );
 }
-
-const styles = StyleSheet.create({
-    streak: { alignItems: 'center', paddingLeft: 10, borderLeftWidth: 1 },
-});

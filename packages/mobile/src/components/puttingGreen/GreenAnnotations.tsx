@@ -16,15 +16,17 @@ interface GreenAnnotationsProps {
     viewport: GreenViewport;
 }
 
-export function GreenAnnotations({ viewport: { center, radiusCm, radiusPx, pixelsPerCm } }: GreenAnnotationsProps): ReactNode {
+export function GreenAnnotations({ viewport }: GreenAnnotationsProps): ReactNode {
+    const { center, radiusCm, radiusPx, pixelsPerCm } = viewport;
     const { t } = useTranslation();
     const { formatRadius } = useLocale();
     const ft3RadiusPx = FT3_RADIUS_CM * pixelsPerCm;
+    const guideRadiiCm = listGuideRadiiCm(viewport);
     const originY = Math.min(center.y - 10, radiusPx + 40);
     return (
         <G transform={`translate(${center.x} ${center.y})`}>
             <DrawingLabel y={17 - radiusPx}>{formatRadius(radiusCm)}</DrawingLabel>
-            {listGuideRadiiCm(radiusCm).map((guideRadiusCm) => (
+            {guideRadiiCm.map((guideRadiusCm) => (
                 <G key={guideRadiusCm}>
                     <Circle
                         r={guideRadiusCm * pixelsPerCm}

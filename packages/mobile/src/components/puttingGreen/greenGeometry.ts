@@ -7,6 +7,9 @@ export const WIDE_VIEW_RADIUS_CM = 600;
 /** The green's diameter as a share of the drawing's shorter side. */
 const GREEN_SHARE = 0.92;
 
+/** Room for two labels between a guide ring and the green's edge. */
+const MIN_GUIDE_MARGIN_PX = 40;
+
 export interface Point {
     x: number;
     y: number;
@@ -49,9 +52,11 @@ export function calculateFittingRadiusCm(offsets: readonly Offset[]): number {
 }
 
 /** Returns the radii of the dashed rings between the tap-in zone and the green's edge. */
-export function listGuideRadiiCm(viewRadiusCm: number): number[] {
-    const stepCm = viewRadiusCm <= 800 ? 200 : 500;
-    return [stepCm, 2 * stepCm, 3 * stepCm].filter((radiusCm) => radiusCm <= 0.72 * viewRadiusCm);
+export function listGuideRadiiCm({ radiusCm, pixelsPerCm }: GreenViewport): number[] {
+    const stepCm = radiusCm <= 800 ? 200 : 500;
+    return [stepCm, 2 * stepCm, 3 * stepCm].filter(
+        (guideRadiusCm) => (radiusCm - guideRadiusCm) * pixelsPerCm >= MIN_GUIDE_MARGIN_PX
+    );
 }
 
 /** Returns an SVG path of vertical mowing stripes that fill a circle of `radiusPx` around (0, 0). */

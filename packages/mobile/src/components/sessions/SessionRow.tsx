@@ -42,10 +42,10 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactNode {
 
     // A swipe cancels a RectButton press. Its child is a plain view, which supports accessibility actions on both platforms.
     return (
-        <RectButton role="none" onPress={openDetail} style={{ backgroundColor: colors.surface }}>
+        <RectButton onPress={openDetail} style={{ backgroundColor: colors.surface }}>
             <Row
                 accessible
-                role="button"
+                role="link"
                 aria-label={joinLabels(t(`modes.${session.mode}.name`), title, subtitle, `${result.label}: ${result.value}`)}
                 accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('sessions.delete') }]}
                 onAccessibilityTap={openDetail}

@@ -34,7 +34,7 @@ export const SwipeableSessionRow = memo(function SwipeableSessionRow({
 
     // Hidden from screen readers, which use the row's own delete action.
     const renderDeleteButton = (): ReactNode => (
-        <RectButton role="none" onPress={requestDeletion} style={[styles.deleteButton, { backgroundColor: colors.error }]}>
+        <RectButton onPress={requestDeletion} style={[styles.deleteButton, { backgroundColor: colors.error }]}>
             <View aria-hidden style={layout.center}>
                 <AppIcon name="trash-can-outline" color="onError" />
                 <AppText variant="labelLarge" color="onError">

@@ -25,10 +25,10 @@ export function DistanceCard({ distanceM, onChange }: DistanceCardProps): ReactN
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { formatDistance, unitSystem } = useLocale();
-    const { isNarrow } = useScreenSize();
+    const { isNarrow, isShort } = useScreenSize();
     return (
         <SurfaceCard title={t('setup.distance')}>
-            <DistanceIllustration distanceM={distanceM} />
+            {!(isNarrow && isShort) && <DistanceIllustration distanceM={distanceM} />}
             <Row style={layout.spaceBetween}>
                 <IconAction
                     icon="minus"

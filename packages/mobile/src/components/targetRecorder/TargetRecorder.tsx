@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { calculateTapInRate, summarizeTargetShots } from '../../domain/shotSummary';
 import type { Offset } from '../../domain/types';
 import { useLocale } from '../../hooks/useLocale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useAppDispatch } from '../../state/hooks';
 import { recordTargetShot, undoLastShot } from '../../state/recording/recordingThunks';
 import { AppButton } from '../common/AppButton';
@@ -19,6 +20,7 @@ import { ZoneCounts } from './ZoneCounts';
 export function TargetRecorder({ recording }: RecorderProps): ReactNode {
     const { t } = useTranslation();
     const { formatCount, formatPercent } = useLocale();
+    const { isNarrow } = useScreenSize();
     const dispatch = useAppDispatch();
     const { shots } = recording;
     const summary = summarizeTargetShots(shots);
@@ -42,6 +44,7 @@ export function TargetRecorder({ recording }: RecorderProps): ReactNode {
                 <AppButton
                     label={t('common.undo')}
                     icon="undo"
+                    isLabelHidden={isNarrow}
                     tone="outlined"
                     isDisabled={shots.length === 0}
                     onPress={() => dispatch(undoLastShot())}
@@ -61,6 +64,6 @@ export function TargetRecorder({ recording }: RecorderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    undoButton: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: 8 },
+    undoButton: { flexGrow: 1, alignSelf: 'stretch' },
     holedButton: { flexGrow: 2 },
 });

@@ -15,11 +15,17 @@ const UNTRANSPILED_PACKAGES = [
 
 /** Tests in `.test.tsx` files and the device adapters' tests run once for each phone platform. */
 function createPlatformProject(platform) {
+    const otherPlatform = platform === 'ios' ? 'android' : 'ios';
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['**/*.test.tsx', '**/services/device/**/*.test.ts'],
+        testPathIgnorePatterns: ['/node_modules/', `/${otherPlatform}Controls`],
         setupFilesAfterEnv: ['<rootDir>/tests/setupNativeMocks.ts'],
+        // Metro resolves the source. Jest would resolve the compiled copy, whose worklets Babel no longer recognises.
+        moduleNameMapper: {
+            '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        },
         transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     };
 }

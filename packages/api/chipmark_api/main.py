@@ -11,6 +11,7 @@ from chipmark_api.context import AppContext
 from chipmark_api.database import Database, create_database_engine
 from chipmark_api.middleware.body_limit import BodyLimitMiddleware
 from chipmark_api.middleware.error_handlers import register_error_handlers
+from chipmark_api.middleware.no_store import NoStoreMiddleware
 from chipmark_api.routes import auth, data, health, sync
 from chipmark_api.services.google_verifier import GoogleIdTokenVerifier, GoogleVerifier
 from chipmark_api.services.hashing import PasswordHasher
@@ -41,6 +42,7 @@ def create_base_app() -> FastAPI:
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in (auth.router, sync.router, data.router, health.router):
         app.include_router(router)

@@ -88,3 +88,8 @@ def test_logs_contain_no_password_token_or_reset_code(anonymous_client, mailer, 
     secrets = [PASSWORD, NEW_PASSWORD, "$bcrypt-sha256$", sign_up_response.json()["access_token"], mailer.get_last_reset_code()]
     assert "INSERT INTO accounts" in caplog.text
     assert [secret for secret in secrets if secret in caplog.text] == []
+
+
+@pytest.mark.parametrize("path", ["/sync", "/export?format=csv"])
+def test_account_data_is_not_cacheable(client, path):
+    assert client.get(path).headers["Cache-Control"] == "no-store"

@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
     'immer',
     'react-redux',
     '@reduxjs',
-    '@formatjs',
 ];
 
 /** Tests in `.test.tsx` files and the device adapters' tests run once for each phone platform. */

@@ -30,7 +30,7 @@ export class AppPage {
     }
 
     async selectOption(name: string | RegExp): Promise<void> {
-        await this.page.getByRole('radio', { name }).click();
+        await this.page.getByRole('radio', { name, exact: true }).click();
     }
 
     async fillField(label: string, text: string): Promise<void> {

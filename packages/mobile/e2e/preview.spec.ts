@@ -48,6 +48,14 @@ test('ten fast taps record ten balls', async ({ app, page }) => {
     await expect(page.getByTestId('ball-marker').filter({ visible: true })).toHaveCount(10);
 });
 
+test('the green shows where the golfer stands', async ({ app }) => {
+    await app.signIn(await createAccount([DEFAULT_CLUB]));
+
+    await app.startSession('target');
+
+    await expect(app.getText('You chip from here')).toBeVisible();
+});
+
 test('holding a finger on the green shows the distance and zone', async ({ app, page }) => {
     await app.signIn(await createAccount([DEFAULT_CLUB]));
     await app.startSession('target');

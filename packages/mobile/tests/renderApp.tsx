@@ -10,7 +10,7 @@ export async function advanceTimers(durationMs = 0) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function mountApp({ services }: Pick<FakeServices, 'services'>, initialUrl = '/') {
+async function mountApp({ services }: Pick<FakeServices, 'services'>, initialUrl = '/') {
     const appServices = { ...services, DateTimePicker: NativeDateTimePicker };
     renderRouter('./app', {
         initialUrl,

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // On Android, the date and time picker requires its native modules on import.
 Object.assign(NativeModules, { RNCDatePicker: {}, RNCTimePicker: {}, RNCMaterialDatePicker: {}, RNCMaterialTimePicker: {} });

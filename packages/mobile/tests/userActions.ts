@@ -42,7 +42,7 @@ export function waitForSync() {
     return advanceTimers(SYNC_DELAY_MS);
 }
 
-export function layOutDrawing() {
+function layOutDrawing() {
     fireEvent(screen.getByTestId('drawing-area'), 'layout', {
         nativeEvent: { layout: { width: DRAWING_SIZE, height: DRAWING_SIZE } },
     });

@@ -18,17 +18,17 @@ router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(limit_au
 
 
 @router.post("/signup")
-def sign_up(context: Context, body: schemas.SignUpRequest) -> schemas.AuthResponse:
+def sign_up(context: Context, body: schemas.SignUpRequest) -> schemas.SignInResponse:
     return authentication.sign_up(context, email=body.email, password=body.password)
 
 
 @router.post("/signin")
-def sign_in(context: Context, client_address: ClientAddress, body: schemas.SignInRequest) -> schemas.AuthResponse:
+def sign_in(context: Context, client_address: ClientAddress, body: schemas.SignInRequest) -> schemas.SignInResponse:
     return authentication.sign_in_with_password(context, email=body.email, password=body.password, client_address=client_address)
 
 
 @router.post("/google")
-def sign_in_with_google(context: Context, body: schemas.GoogleSignInRequest) -> schemas.AuthResponse:
+def sign_in_with_google(context: Context, body: schemas.GoogleSignInRequest) -> schemas.SignInResponse:
     return authentication.sign_in_with_google(context, id_token=body.id_token)
 
 
@@ -42,7 +42,7 @@ def request_password_reset(context: Context, background_tasks: BackgroundTasks, 
 
 
 @router.post("/reset-confirm")
-def confirm_password_reset(context: Context, body: schemas.ResetConfirmRequest) -> schemas.AuthResponse:
+def confirm_password_reset(context: Context, body: schemas.ResetConfirmRequest) -> schemas.SignInResponse:
     """Sets the password and revokes every earlier token of the account."""
     return password_reset.reset_password(context, email=body.email, reset_code=body.reset_code, password=body.password)
 

@@ -1,5 +1,5 @@
 from chipmark_api.schemas.auth import (
-    AuthResponse,
+    SignInResponse,
     GoogleSignInRequest,
     ResetCodeRequest,
     ResetConfirmRequest,
@@ -14,7 +14,7 @@ from chipmark_api.schemas.sync import Cursor, PullResponse, PushRequest, PushRes
 
 __all__ = [
     "AccountProfile",
-    "AuthResponse",
+    "SignInResponse",
     "Change",
     "Club",
     "ClubUpsert",

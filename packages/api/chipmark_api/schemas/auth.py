@@ -54,7 +54,7 @@ class ResetConfirmRequest(BaseModel):
     password: NewPassword
 
 
-class AuthResponse(BaseModel):
+class SignInResponse(BaseModel):
     access_token: str = Field(repr=False)
     email: str
     profile: AccountProfile

@@ -29,7 +29,7 @@ def create_account(
             id=account.id,
             weekly_goal=DEFAULT_WEEKLY_GOAL,
             created_at=func.now(),
-            # The defaults lose against the first edit, whatever the phone's clock reads.
+            # The updated_at of any first edit is later than MIN_TIMESTAMP, whatever the phone's clock reads.
             updated_at=MIN_TIMESTAMP,
             server_updated_at=func.now(),
         )

@@ -8,15 +8,15 @@ from chipmark_api.errors import ApiError, ErrorCode
 from chipmark_api.services import accounts, profiles, rate_limits, tokens
 
 
-def complete_sign_in(transaction: Session, *, settings: Settings, account: models.Account) -> schemas.AuthResponse:
-    return schemas.AuthResponse(
+def complete_sign_in(transaction: Session, *, settings: Settings, account: models.Account) -> schemas.SignInResponse:
+    return schemas.SignInResponse(
         access_token=tokens.issue_access_token(transaction, settings=settings, user_id=account.id),
         email=account.email,
         profile=profiles.serialize_profile(profiles.get_profile(transaction, user_id=account.id)),
     )
 
 
-def sign_up(context: AppContext, *, email: str, password: str) -> schemas.AuthResponse:
+def sign_up(context: AppContext, *, email: str, password: str) -> schemas.SignInResponse:
     password_hash = context.password_hasher.hash_password(password)
     with context.database.begin_transaction() as transaction:
         account = accounts.create_account(transaction, email=email, password_hash=password_hash)
@@ -25,7 +25,7 @@ def sign_up(context: AppContext, *, email: str, password: str) -> schemas.AuthRe
         return complete_sign_in(transaction, settings=context.settings, account=account)
 
 
-def sign_in_with_password(context: AppContext, *, email: str, password: str, client_address: str) -> schemas.AuthResponse:
+def sign_in_with_password(context: AppContext, *, email: str, password: str, client_address: str) -> schemas.SignInResponse:
     # Every attempt is counted first and a success clears the counter, so that concurrent guesses cannot exceed the limit.
     limit = rate_limits.build_sign_in_limit(email=email, client_address=client_address)
     rate_limits.count_request(context, limit)
@@ -34,7 +34,7 @@ def sign_in_with_password(context: AppContext, *, email: str, password: str, cli
     return response
 
 
-def exchange_password_for_token(context: AppContext, *, email: str, password: str) -> schemas.AuthResponse:
+def exchange_password_for_token(context: AppContext, *, email: str, password: str) -> schemas.SignInResponse:
     """Verifies the hash between two transactions, so that bcrypt does not hold a pooled connection."""
     with context.database.begin_transaction() as transaction:
         password_hash = transaction.scalar(select(models.Account.password_hash).filter_by(email=email))
@@ -47,7 +47,7 @@ def exchange_password_for_token(context: AppContext, *, email: str, password: st
     raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
 
 
-def sign_in_with_google(context: AppContext, *, id_token: str) -> schemas.AuthResponse:
+def sign_in_with_google(context: AppContext, *, id_token: str) -> schemas.SignInResponse:
     identity = context.google_verifier.verify_id_token(id_token)
     with context.database.begin_transaction() as transaction:
         accounts.create_account(transaction, email=identity.email, google_subject=identity.subject)

@@ -59,7 +59,7 @@ def redeem_reset_code(transaction: Session, *, settings: Settings, user_id: UUID
     return True
 
 
-def reset_password(context: AppContext, *, email: str, reset_code: str, password: str) -> schemas.AuthResponse:
+def reset_password(context: AppContext, *, email: str, reset_code: str, password: str) -> schemas.SignInResponse:
     password_hash = context.password_hasher.hash_password(password)
     with context.database.begin_transaction() as transaction:
         account = accounts.find_account(transaction, email=email, for_update=True)

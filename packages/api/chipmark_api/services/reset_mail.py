@@ -36,7 +36,7 @@ TEMPLATES = {
         subject="Votre code de réinitialisation Chipmark",
         instruction="Saisissez ce code dans Chipmark pour choisir un nouveau mot de passe\N{NO-BREAK SPACE}:",
         expiry_notice="Ce code à usage unique est valable {minutes} minutes.",
-        unrequested_notice="Si vous ne l'avez pas demandé, ignorez cet e-mail. Votre mot de passe reste inchangé.",
+        unrequested_notice="Si vous ne l\u2019avez pas demandé, ignorez cet e-mail. Votre mot de passe reste inchangé.",
     ),
     Language.ES: ResetMailTemplate(
         subject="Tu código para restablecer la contraseña de Chipmark",

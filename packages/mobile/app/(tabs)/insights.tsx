@@ -11,11 +11,13 @@ import { useLocale } from '../../src/hooks/useLocale';
 import { selectToday } from '../../src/state/app/appSelectors';
 import { useAppSelector } from '../../src/state/hooks';
 import { selectHistory } from '../../src/state/sessions/sessionsSelectors';
+import { selectIsRestoring } from '../../src/state/sync/syncSelectors';
 
 export default function InsightsScreen(): ReactNode {
     const { t } = useTranslation();
     const { weekStartsOn } = useLocale();
     const history = useAppSelector(selectHistory);
+    const isRestoring = useAppSelector(selectIsRestoring);
     const today = useAppSelector(selectToday);
     const [unit, setUnit] = useState<PeriodUnit>('weeks');
     const periodOptions = useMemo(() => ({ unit, today, weekStartsOn }), [unit, today, weekStartsOn]);
@@ -29,7 +31,7 @@ export default function InsightsScreen(): ReactNode {
                 selectedValue={unit}
                 onSelect={setUnit}
             />
-            <RangeTotals sessions={sessions} />
+            {!isRestoring && <RangeTotals sessions={sessions} />}
         </>
     );
     return (

@@ -8,7 +8,7 @@ import type { SessionSetup } from '../../src/domain/types';
 import { useSingleCall } from '../../src/hooks/useSingleCall';
 import { selectActiveClubs } from '../../src/state/clubs/clubsSelectors';
 import { useAppDispatch, useAppSelector } from '../../src/state/hooks';
-import { startRecording } from '../../src/state/recording/recordingThunks';
+import { createRecording } from '../../src/state/recording/recordingThunks';
 import { selectHistory } from '../../src/state/sessions/sessionsSelectors';
 
 export default function NewSessionScreen(): ReactNode {
@@ -18,7 +18,7 @@ export default function NewSessionScreen(): ReactNode {
     const history = useAppSelector(selectHistory);
     const activeClubs = useAppSelector(selectActiveClubs);
     const openRecorder = useSingleCall((setup: SessionSetup, startTime: Date | null) => {
-        dispatch(startRecording(setup, startTime));
+        dispatch(createRecording(setup, startTime));
         router.replace(RECORDER_PATHS[mode]);
     });
     return (

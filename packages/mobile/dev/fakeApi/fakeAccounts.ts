@@ -1,4 +1,4 @@
-import { MIN_START_TIME, RESET_CODE_LENGTH } from '../../src/domain/limits';
+import { MIN_TIME, RESET_CODE_LENGTH } from '../../src/domain/limits';
 import type { Club, Language, Session } from '../../src/domain/types';
 import type { ApiSchemas } from '../../src/services/apiClient';
 import type { Clock } from '../../src/services/types';
@@ -10,7 +10,7 @@ import { generateInteger, generateUuid } from './random';
 export const DEV_GOOGLE_ID_TOKEN = 'dev-google-id-token';
 export const DEV_GOOGLE_EMAIL = 'google-demo@example.com';
 
-type AuthResponse = ApiSchemas['AuthResponse'];
+type SignInResponse = ApiSchemas['SignInResponse'];
 
 export interface AccountOptions {
     email: string;
@@ -57,7 +57,7 @@ export class FakeAccounts {
             language,
             created_at: this.clock.getCurrentTime().toISOString(),
             // The first edit wins, whatever the phone's clock reads.
-            updated_at: MIN_START_TIME.toISOString(),
+            updated_at: MIN_TIME.toISOString(),
         };
         const rows = createFakeAccountRows({ profile, clubs, sessions });
         const account = { email: normalizeEmail(email), password, isGoogleAccount: password === null, resetCode: null, rows };
@@ -65,17 +65,17 @@ export class FakeAccounts {
         return account;
     }
 
-    signUp({ email, password }: ApiSchemas['SignUpRequest']): AuthResponse {
+    signUp({ email, password }: ApiSchemas['SignUpRequest']): SignInResponse {
         return this.issueToken(this.addAccount({ email, password }));
     }
 
-    signIn({ email, password }: ApiSchemas['SignInRequest']): AuthResponse {
+    signIn({ email, password }: ApiSchemas['SignInRequest']): SignInResponse {
         const account = this.findAccount(email);
         if (account?.password !== password) throw new RefusalError({ status: 401, errorCode: 'invalid_credentials' });
         return this.issueToken(account);
     }
 
-    signInWithGoogle({ id_token }: ApiSchemas['GoogleSignInRequest']): AuthResponse {
+    signInWithGoogle({ id_token }: ApiSchemas['GoogleSignInRequest']): SignInResponse {
         if (id_token !== DEV_GOOGLE_ID_TOKEN) throw new RefusalError({ status: 401, errorCode: 'invalid_google_token' });
         const account = this.findAccount(DEV_GOOGLE_EMAIL) ?? this.addAccount({ email: DEV_GOOGLE_EMAIL, password: null });
         if (!account.isGoogleAccount) throw new RefusalError({ status: 409, errorCode: 'password_account_exists' });
@@ -90,7 +90,7 @@ export class FakeAccounts {
         return account.resetCode;
     }
 
-    resetPassword({ email, reset_code, password }: ApiSchemas['ResetConfirmRequest']): AuthResponse {
+    resetPassword({ email, reset_code, password }: ApiSchemas['ResetConfirmRequest']): SignInResponse {
         const account = this.findAccount(email);
         if (account?.resetCode !== reset_code) throw new RefusalError({ status: 422, errorCode: 'invalid_reset_code' });
         account.password = password;
@@ -121,7 +121,7 @@ export class FakeAccounts {
         this.accountsByEmail.delete(normalizeEmail(email));
     }
 
-    private issueToken(account: FakeAccount): AuthResponse {
+    private issueToken(account: FakeAccount): SignInResponse {
         const accessToken = generateUuid(Math.random);
         this.accountsByToken.set(accessToken, account);
         return { access_token: accessToken, email: account.email, profile: account.rows.getProfile() };

@@ -1,7 +1,8 @@
 import { getSessionDate } from './calendar';
 import { sumValues } from './collections';
 import type { History } from './history';
-import { calculateBestRun, summarizeTargetShots } from './shotSummary';
+import { calculateBestRun } from './ladders';
+import { summarizeTargetShots } from './shotSummary';
 import type { LocalDate, Session, Zone } from './types';
 
 export type ZoneShares = Record<Zone, number>;

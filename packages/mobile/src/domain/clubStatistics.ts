@@ -26,7 +26,7 @@ export interface ClubStatistics extends ShotTotals {
 
 export type ClubRanking =
     | { status: 'ranked'; leader: ClubStatistics; runnerUp: ClubStatistics | undefined }
-    | { status: 'insufficient'; closest: ClubStatistics; missingShotCount: number };
+    | { status: 'insufficient'; clubWithMostShots: ClubStatistics; missingShotCount: number };
 
 /** Returns one item for each club with target shots, by descending rate. A tie goes to the club with more shots. */
 export function calculateClubStatistics(history: History): ClubStatistics[] {
@@ -49,6 +49,8 @@ export function calculateClubStatistics(history: History): ClubStatistics[] {
 export function rankClubs(statistics: readonly ClubStatistics[]): ClubRanking | null {
     const [leader, runnerUp] = statistics.filter(({ shotCount }) => shotCount >= MIN_RELIABLE_SHOT_COUNT);
     if (leader) return { status: 'ranked', leader, runnerUp };
-    const [closest] = [...statistics].sort((first, second) => second.shotCount - first.shotCount);
-    return closest ? { status: 'insufficient', closest, missingShotCount: MIN_RELIABLE_SHOT_COUNT - closest.shotCount } : null;
+    const [clubWithMostShots] = [...statistics].sort((first, second) => second.shotCount - first.shotCount);
+    return clubWithMostShots
+        ? { status: 'insufficient', clubWithMostShots, missingShotCount: MIN_RELIABLE_SHOT_COUNT - clubWithMostShots.shotCount }
+        : null;
 }

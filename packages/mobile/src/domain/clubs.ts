@@ -15,11 +15,11 @@ export function isClubActive(club: Club): boolean {
     return !club.archived && !club.deleted;
 }
 
-/** Ignores letter case and deleted clubs. Of several matches, an active club comes first. */
+/** Ignores letter case. Of several matches, an active club comes first and a deleted one last. */
 export function findClubByName(clubs: readonly Club[], name: string): Club | undefined {
     const lowerCaseName = normalizeClubName(name).toLowerCase();
-    const matches = clubs.filter((club) => !club.deleted && club.name.toLowerCase() === lowerCaseName);
-    return matches.find(isClubActive) ?? matches[0];
+    const matches = clubs.filter((club) => club.name.toLowerCase() === lowerCaseName);
+    return matches.find(isClubActive) ?? matches.find((club) => !club.deleted) ?? matches[0];
 }
 
 export function isClubLimitReached(clubs: readonly Club[]): boolean {
@@ -40,6 +40,6 @@ export function validateNewClub(clubs: readonly Club[], name: string): ClubError
 }
 
 export function validateClubRename(clubs: readonly Club[], clubId: string, name: string): ClubError | null {
-    const otherClubs = clubs.filter((club) => club.id !== clubId);
+    const otherClubs = clubs.filter((club) => club.id !== clubId && !club.deleted);
     return validateNameLength(name) ?? (findClubByName(otherClubs, name) ? 'nameTaken' : null);
 }

@@ -1,4 +1,4 @@
-import { groupItems } from './collections';
+import { groupItems, memoizeByIdentity } from './collections';
 import type { LeapResult, Shot } from './types';
 
 export interface Ladder {
@@ -29,3 +29,8 @@ export function getNextLadderNumber(shots: readonly Shot[], result: LeapResult):
     const ladderNumber = shots.at(-1)?.ladder_no ?? 0;
     return result === 'mark' ? ladderNumber + 1 : ladderNumber;
 }
+
+/** Includes the run of a ladder that has not ended. */
+export const calculateBestRun = memoizeByIdentity((shots: readonly Shot[]): number =>
+    Math.max(0, ...listLadders(shots).map((ladder) => ladder.runLength))
+);

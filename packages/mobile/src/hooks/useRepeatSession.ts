@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { RECORDER_PATHS } from '../components/common/navigation';
 import type { SessionSetup } from '../domain/types';
 import { useAppDispatch } from '../state/hooks';
-import { startRecording } from '../state/recording/recordingThunks';
+import { createRecording } from '../state/recording/recordingThunks';
 
 /** Returns a function that opens the recorder with the same mode, club and distance. */
 export function useRepeatSession(
@@ -11,7 +11,7 @@ export function useRepeatSession(
 ): () => void {
     const dispatch = useAppDispatch();
     return () => {
-        dispatch(startRecording({ mode, club_id, distance_m }));
+        dispatch(createRecording({ mode, club_id, distance_m }));
         router[navigationMethod](RECORDER_PATHS[mode]);
     };
 }

@@ -61,8 +61,9 @@ export function resolveLocaleSettings({
     selectedUnitSystem,
 }: LocaleInputs): LocaleSettings {
     const language = selectedLanguage ?? deviceLocales.map((locale) => locale.languageCode).find(isLanguage) ?? 'en';
-    const languageTag =
-        deviceLocales.find((locale) => locale.languageCode === language)?.languageTag ?? DEFAULT_LANGUAGE_TAGS[language];
+    const deviceLanguageTag = deviceLocales.find((locale) => locale.languageCode === language)?.languageTag;
+    // Android appends its regional preferences as an extension, as in en-US-u-fw-mon.
+    const languageTag = deviceLanguageTag?.split('-u-')[0] ?? DEFAULT_LANGUAGE_TAGS[language];
     const { measurementSystem, decimalSeparator } = deviceLocales[0];
     return {
         language,

@@ -2,10 +2,12 @@ import type { TFunction } from 'i18next';
 import type { DistanceBand } from '../domain/clubStatistics';
 import { toWholePercent } from '../domain/shotSummary';
 import type { UnitSystem } from '../domain/types';
+import { FT3_RADIUS_CM } from '../domain/zones';
 import type { LocaleSettings } from './localeSettings';
 
 const METRES_PER_YARD = 0.9144;
-const CENTIMETRES_PER_FOOT = 30.48;
+/** 30.47 instead of 30.48, so that the edge of the tap-in zone is exactly 3 ft. */
+const CENTIMETRES_PER_FOOT = FT3_RADIUS_CM / 3;
 
 /** Shown for a statistic that has no data. */
 export const MISSING_VALUE = '–';

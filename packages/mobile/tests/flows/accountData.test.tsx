@@ -85,6 +85,15 @@ describe('Your data', () => {
         expect(listServerSessionIds(app.api)).toHaveLength(2);
     });
 
+    it('keeps the dialog open while a wipe is pending', async () => {
+        app.network.deferNextResponse('POST /data/wipe');
+        await confirmWipe('WIPE');
+
+        await pressButtons('Close');
+
+        expect(screen.getByText('Wipe all your data?')).toBeVisible();
+    });
+
     it('reports a wipe that cannot reach the server', async () => {
         app.api.switches.isOffline = true;
 

@@ -1,6 +1,14 @@
 import { screen } from 'expo-router/testing-library';
 import type { Session } from '../../src/domain/types';
-import { buildClub, buildHistory, buildLeapFrogSession, buildSession, buildShotsWithRate, DEFAULT_CLUB } from '../factories';
+import {
+    buildClub,
+    buildHistory,
+    buildLeapFrogSession,
+    buildSession,
+    buildShotsWithRate,
+    buildTargetShots,
+    DEFAULT_CLUB,
+} from '../factories';
 import { renderApp } from '../renderApp';
 import { fireGesture, performAccessibilityAction, pressButtons, pressControl } from '../userActions';
 
@@ -23,8 +31,12 @@ describe('with 60% of 30 shots this week and 40% with another club in December',
         ])
     );
 
-    it('names the better club as most reliable, without a clear lead', () => {
-        expect(screen.getByRole('summary')).toHaveTextContent(/Sand wedge.*Close to 7-iron · 30 chips.*60%/);
+    it('names the better club as most reliable', () => {
+        expect(screen.getByRole('summary')).toHaveTextContent(/Most reliable clubSand wedge.*60%/);
+    });
+
+    it('reports that the lead is not significant', () => {
+        expect(screen.getByText('Close to 7-iron · 30 chips')).toBeVisible();
     });
 
     it('plots only the weeks that have target shots', () => {
@@ -42,7 +54,7 @@ describe('with 60% of 30 shots this week and 40% with another club in December',
 
         await performAccessibilityAction(/^Chart/, 'decrement');
 
-        expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^December 2026[^]*12 of 30 chips.*40%$/ });
+        expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^December 2026[^]*12 of 30 chips.*40%$/ });
     });
 
     it('limits the totals to the selected range', async () => {
@@ -96,4 +108,22 @@ it.each([
     await renderInsights(sessions);
 
     expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+it('counts the holed shots', async () => {
+    await renderInsights([buildSession(), buildSession()]);
+
+    expect(screen.getByLabelText('Chip-ins: 2')).toBeVisible();
+});
+
+it('draws the latest 300 balls', async () => {
+    await renderInsights([buildSession({ shots: buildShotsWithRate(0, 301) })]);
+
+    expect(screen.getAllByTestId('ball-marker')).toHaveLength(300);
+});
+
+it('rounds 1 of 8 and 7 of 8 misses to shares that sum to 100%', async () => {
+    await renderInsights([buildSession({ shots: buildTargetShots([[-50, 0], ...Array(7).fill([50, 0])]) })]);
+
+    expect(screen.getAllByText(/^(Left 13%|Right 87%)$/)).toHaveLength(2);
 });

@@ -1,7 +1,10 @@
 import { screen } from 'expo-router/testing-library';
+import * as SplashScreen from 'expo-splash-screen';
 import { buildHistory, buildSession, buildShotsWithRate } from '../factories';
 import { advanceTimers, renderApp, restartApp } from '../renderApp';
 import { doublePressButton, pressButtons } from '../userActions';
+
+jest.mock('expo-splash-screen');
 
 it('shows the rate of the last 7 days against the 7 days before', async () => {
     const previousSession = buildSession({ started_at: '2027-01-01T10:00:00.000Z', shots: buildShotsWithRate(52, 100) });
@@ -54,6 +57,14 @@ describe('Repeat', () => {
 });
 
 describe('launch', () => {
+    it('hides the splash screen once the data has loaded', async () => {
+        jest.mocked(SplashScreen.hide).mockClear();
+
+        await renderApp();
+
+        expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+    });
+
     it('leads from an unknown link to Practice', async () => {
         await renderApp({ initialUrl: '/unknown' });
 

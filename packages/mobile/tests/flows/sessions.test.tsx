@@ -1,5 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { buildHistory, buildLeapFrogSession, buildSession, buildShotsWithRate, buildTargetShots } from '../factories';
+import {
+    buildClub,
+    buildHistory,
+    buildLeapFrogSession,
+    buildSession,
+    buildShotsWithRate,
+    buildTargetShots,
+    DEFAULT_CLUB,
+} from '../factories';
 import { advanceTimers, renderApp } from '../renderApp';
 import { launchPhone } from '../sync/TestPhone';
 import { doublePressButton, performAccessibilityAction, pressButtons, pressControl } from '../userActions';
@@ -100,6 +108,10 @@ describe('detail', () => {
         expect(screen.getAllByTestId('ball-marker')).toHaveLength(5);
     });
 
+    it('marks the mean position', () => {
+        expect(screen.getByTestId('mean-marker')).toBeVisible();
+    });
+
     it('shows a zone beside the earlier average', () => {
         expect(screen.getByLabelText('Further out: 50%. Earlier average: 75%.')).toBeVisible();
     });
@@ -146,4 +158,13 @@ it('shows a not-found state for a session that does not exist', async () => {
     await renderApp({ initialUrl: '/session/unknown' });
 
     expect(screen.getByText('This session is gone')).toBeVisible();
+});
+
+it('keeps the archived club of a session that is edited', async () => {
+    const session = buildSession();
+    const clubs = [{ ...DEFAULT_CLUB, archived: true }, buildClub({ name: '7-iron' })];
+
+    await renderApp({ clubs, sessions: [session], initialUrl: `/session/${session.id}/edit` });
+
+    expect(screen.getByRole('button', { name: 'Club: Sand wedge' })).toBeVisible();
 });

@@ -39,6 +39,16 @@ it('takes the distance from the slider and the step buttons', async () => {
     expect(screen.getByRole('heading', { name: 'Sand wedge · 39 m' })).toBeVisible();
 });
 
+it("moves the illustration's flag away with the distance", async () => {
+    await renderApp({ initialUrl: '/session/new' });
+    const getFlagX = () => screen.getByTestId('setup-flag', { includeHiddenElements: true }).props.style[1].transform[0].translateX;
+    const initialX = getFlagX();
+
+    await pressButtons('Longer distance');
+
+    expect(getFlagX()).toBeGreaterThan(initialX);
+});
+
 describe('last result', () => {
     beforeEach(() => renderApp({ sessions: [buildSession({ shots: buildShotsWithRate(6, 10) })], initialUrl: '/session/new' }));
 

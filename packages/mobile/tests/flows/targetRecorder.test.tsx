@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { advanceTimers, renderApp } from '../renderApp';
 import { dragFromHole, performAccessibilityAction, pressButtons, pressControl, startSession, tapGreen } from '../userActions';
@@ -76,9 +77,15 @@ it('replaces the status line with the offline banner', async () => {
 });
 
 it('records a shot from a screen-reader action', async () => {
-    await performAccessibilityAction(/^Green\./, 'ft3-short');
+    await performAccessibilityAction(/^Green\./, 'short-60');
 
     expect(screen.getByText('Tap-in · 60 cm, short')).toBeVisible();
+});
+
+it('announces a shot to a screen reader', async () => {
+    await tapGreen(150, 0);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Further out.*right$/));
 });
 
 it('fades the oldest of 20 balls', async () => {

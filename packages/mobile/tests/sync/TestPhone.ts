@@ -2,7 +2,7 @@ import { createFakeApi, type AccountOptions, type FakeApi } from '../../dev/fake
 import { startApp } from '../../src/state/app/appThunks';
 import { signIn } from '../../src/state/auth/authThunks';
 import { selectAllClubs } from '../../src/state/clubs/clubsSelectors';
-import { finishRecording, recordTargetShot, startRecording } from '../../src/state/recording/recordingThunks';
+import { finishRecording, recordTargetShot, createRecording } from '../../src/state/recording/recordingThunks';
 import { selectHistory } from '../../src/state/sessions/sessionsSelectors';
 import { editSession } from '../../src/state/sessions/sessionsThunks';
 import { createStore, type AppStore, type RootState } from '../../src/state/store';
@@ -102,7 +102,7 @@ export class TestPhone {
     }
 
     async startRecordingWithShot(clubId = DEFAULT_CLUB.id) {
-        this.dispatch(startRecording({ mode: 'target', club_id: clubId, distance_m: 10 }));
+        this.dispatch(createRecording({ mode: 'target', club_id: clubId, distance_m: 10 }));
         this.dispatch(recordTargetShot('holed'));
         await waitUntilIdle();
     }

@@ -68,9 +68,9 @@ describe('a kill between any two storage writes', () => {
     it('of Finish is repaired in storage by the next launch', async () => {
         const phones = await killAtEveryWrite(launchRecordingPhone, (phone) => phone.dispatch(finishRecording()));
 
-        expect(collectOutcomes(phones, (phone) => [...phone.storage.entries.keys()].map(getKeyField).join())).toEqual([
-            'profile,checkpoint,clubs,recording',
-            'profile,checkpoint,clubs,sessions',
+        expect(collectOutcomes(phones, (phone) => [...phone.storage.entries.keys()].map(getKeyField).sort().join())).toEqual([
+            'checkpoint,clubs,profile,recording',
+            'checkpoint,clubs,profile,sessions',
         ]);
     });
 

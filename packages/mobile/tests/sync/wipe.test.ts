@@ -47,7 +47,7 @@ describe('a wipe on this phone', () => {
         await phone.dispatch(wipeData());
         await waitUntilIdle();
 
-        expect([...phone.storage.entries.keys()].map(getKeyField)).toEqual(['profile', 'checkpoint']);
+        expect([...phone.storage.entries.keys()].map(getKeyField).sort()).toEqual(['checkpoint', 'profile']);
     });
 
     it('discards nothing when the request fails', async () => {

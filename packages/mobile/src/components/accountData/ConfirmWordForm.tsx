@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesConfirmWord } from '../../domain/textInput';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { DialogActions } from '../common/DialogActions';
 import { InlineError } from '../common/InlineError';
 import { TextField } from '../common/TextField';
@@ -9,19 +9,15 @@ import { TextField } from '../common/TextField';
 interface ConfirmWordFormProps {
     confirmWord: string;
     confirmLabel: string;
-    onConfirm: () => Promise<void>;
+    action: AsyncAction;
     onCancel: () => void;
 }
 
-export function ConfirmWordForm({ confirmWord, confirmLabel, onConfirm, onCancel }: ConfirmWordFormProps): ReactNode {
+export function ConfirmWordForm({ confirmWord, confirmLabel, action, onCancel }: ConfirmWordFormProps): ReactNode {
     const { t } = useTranslation();
     const [typedWord, setTypedWord] = useState('');
-    const [errorMessage, setErrorMessage] = useState<string>();
     const isConfirmed = matchesConfirmWord(typedWord, confirmWord);
-    const { isPending, runAction } = useAsyncAction(() => {
-        setErrorMessage(undefined);
-        return onConfirm();
-    }, setErrorMessage);
+    const { isPending, errorMessage, runAction } = action;
     return (
         <>
             <TextField

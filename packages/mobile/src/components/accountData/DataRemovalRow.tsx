@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { deleteAccount, wipeData } from '../../state/accountData/accountDataThunks';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectIsRestoring } from '../../state/sync/syncSelectors';
 import { ActionRow } from '../common/ActionRow';
 import { AppDialog } from '../common/AppDialog';
 import { ConfirmWordForm } from './ConfirmWordForm';
@@ -21,13 +23,20 @@ export function DataRemovalRow({ kind }: DataRemovalRowProps): ReactNode {
     const dispatch = useAppDispatch();
     const { sessionCount, clubCount } = useAccountTotals();
     const [isConfirming, setIsConfirming] = useState(false);
-    const closeDialog = (): void => setIsConfirming(false);
+    const isRestoring = useAppSelector(selectIsRestoring);
     const { icon, removeData } = REMOVALS[kind];
     const actionLabel = t(`data.${kind}.action`);
 
-    async function confirmRemoval(): Promise<void> {
+    // The counts are too low until the first pull ends.
+    const message = isRestoring ? t(`data.${kind}.hint`) : t(`data.${kind}.message`, { sessionCount, clubCount });
+    const removal = useAsyncAction(async () => {
         await dispatch(removeData());
-        closeDialog();
+        setIsConfirming(false);
+    });
+
+    function closeDialog(): void {
+        removal.clearError();
+        setIsConfirming(false);
     }
 
     return (
@@ -42,13 +51,13 @@ export function DataRemovalRow({ kind }: DataRemovalRowProps): ReactNode {
             {isConfirming && (
                 <AppDialog
                     title={t(`data.${kind}.title`)}
-                    message={t(`data.${kind}.message`, { sessionCount, clubCount })}
-                    onDismiss={closeDialog}
+                    message={message}
+                    onDismiss={removal.isPending ? undefined : closeDialog}
                 >
                     <ConfirmWordForm
                         confirmWord={t(`data.${kind}.word`)}
                         confirmLabel={actionLabel}
-                        onConfirm={confirmRemoval}
+                        action={removal}
                         onCancel={closeDialog}
                     />
                 </AppDialog>

@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { AppLogo } from './AppLogo';
 
-/** Room below the focused field for the next control and the submit button. */
+/** The margin below the focused field for the next control and the submit button. */
 const KEYBOARD_OFFSET = 170;
 
 interface AuthFrameProps {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -13,11 +13,7 @@ import { Row } from '../common/Row';
 export function GoogleSignInButton(): ReactNode {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const [errorMessage, setErrorMessage] = useState<string>();
-    const { isPending, runAction } = useAsyncAction(() => {
-        setErrorMessage(undefined);
-        return dispatch(signInWithGoogle());
-    }, setErrorMessage);
+    const { isPending, errorMessage, runAction } = useAsyncAction(() => dispatch(signInWithGoogle()));
     return (
         <>
             <Row>

@@ -50,10 +50,13 @@ export function RateLineChart({ rates, axisLabels, selectedIndex, selectionSumma
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={t('insights.chartLabel')}
                 aria-valuetext={selectionSummary}
-                accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+                accessibilityActions={[
+                    { name: 'increment', label: t('insights.nextPeriod') },
+                    { name: 'decrement', label: t('insights.previousPeriod') },
+                ]}
                 onAccessibilityAction={selectAdjacent}
             >
                 <Svg width={width} height={CHART_HEIGHT}>

@@ -16,7 +16,13 @@ import { MissAxisBar } from './MissAxisBar';
 
 function MeanMarker({ x, y }: Point): ReactNode {
     return (
-        <Path d={`M${x} ${y - 8} l8 8 l-8 8 l-8 -8 Z`} fill={drawingColors.amber} stroke={drawingColors.navy} strokeWidth={1.4} />
+        <Path
+            testID="mean-marker"
+            d={`M${x} ${y - 8} l8 8 l-8 8 l-8 -8 Z`}
+            fill={drawingColors.amber}
+            stroke={drawingColors.navy}
+            strokeWidth={1.4}
+        />
     );
 }
 

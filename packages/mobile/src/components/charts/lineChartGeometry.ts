@@ -16,7 +16,7 @@ export interface LineChartScale {
     getNearestIndex(x: number): number;
 }
 
-/** The y axis covers the non-null `rates` in steps of 20%, with room above and below. `rates` must have two items or more. */
+/** The y axis covers the non-null `rates` in steps of 20%, with a margin above and below. `rates` must have two items or more. */
 export function createLineChartScale(rates: readonly (number | null)[], width: number): LineChartScale {
     const percentages = rates.filter((rate) => rate !== null).map((rate) => rate * 100);
     const tickAboveData = Math.ceil((Math.max(...percentages) + 5) / TICK_STEP_PERCENT);

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isClubLimitReached } from '../../domain/clubs';
+import { isClubActive, isClubLimitReached } from '../../domain/clubs';
 import type { Club } from '../../domain/types';
 import { selectAllClubs } from '../../state/clubs/clubsSelectors';
 import { deleteClub, restoreClub } from '../../state/clubs/clubsThunks';
@@ -37,7 +37,7 @@ export function ClubRow({ club, sessionCount }: ClubRowProps): ReactNode {
         else dispatch(restoreClub(club.id));
     }
 
-    const actions = club.archived ? (
+    const actions = !isClubActive(club) ? (
         <IconAction
             icon="archive-arrow-up-outline"
             label={t('clubs.restoreNamed', textValues)}

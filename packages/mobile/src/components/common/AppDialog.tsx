@@ -1,6 +1,6 @@
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Caption } from './Caption';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { OverlayRegistryContext } from './OverlayHost';
+
+/** When the keyboard leaves less, the message would push the field and the buttons out of view. */
+const MIN_HEIGHT_FOR_MESSAGE = 380;
 
 interface AppDialogProps {
     title: string;
@@ -34,13 +37,13 @@ export function AppDialog({ title, message, position = 'center', onDismiss, chil
                 visible
                 testID="dialog"
                 dismissable={onDismiss !== undefined}
-                onDismiss={onDismiss}
+                onDismiss={keyboardHeight > 0 ? () => Keyboard.dismiss() : onDismiss}
                 overlayAccessibilityLabel={t('common.close')}
                 style={[styles.wrapper, styles[position], { paddingBottom: keyboardHeight + spacing.screenMargin }]}
                 contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
             >
                 <ScrollView
-                    style={{ maxHeight }}
+                    style={{ maxHeight, flexGrow: 0 }}
                     alwaysBounceVertical={false}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.content}
@@ -48,7 +51,9 @@ export function AppDialog({ title, message, position = 'center', onDismiss, chil
                     <AppText role="heading" variant="titleLarge">
                         {title}
                     </AppText>
-                    {message !== undefined && <Caption variant="bodyLarge">{message}</Caption>}
+                    {message !== undefined && maxHeight >= MIN_HEIGHT_FOR_MESSAGE && (
+                        <Caption variant="bodyLarge">{message}</Caption>
+                    )}
                     {children}
                 </ScrollView>
             </Modal>

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../styles/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStatusNotice } from '../../hooks/useStatusNotice';
+import { MIN_TOUCH_SIZE, useAppTheme } from '../../styles/theme';
 
 const NOTICE_DURATION_MS = 5000;
 
@@ -11,17 +14,20 @@ export function showErrorNotice(message: string): void {
     AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Displays the messages of `showErrorNotice`. The app mounts one. */
+/** Displays the messages of `showErrorNotice`, and announces the status banner. The app mounts one. */
 export function ErrorNotices(): ReactNode {
     const { colors, fonts } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const { t } = useTranslation();
+    const statusNotice = useStatusNotice();
+    useAnnouncement(statusNotice ? t(`status.${statusNotice}`) : undefined);
     return (
         <FlashMessage
             floating
             position="top"
             duration={NOTICE_DURATION_MS}
             statusBarHeight={insets.top}
-            style={{ backgroundColor: colors.error, paddingVertical: 12 }}
+            style={{ backgroundColor: colors.error, minHeight: MIN_TOUCH_SIZE, paddingVertical: 12 }}
             titleStyle={[fonts.titleSmall, { color: colors.onError }]}
         />
     );

@@ -13,17 +13,17 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         setOverlayCount((count) => count + 1);
         return () => setOverlayCount((count) => count - 1);
     }, []);
-    const isCovered = overlayCount > 0;
+    const hasOpenOverlay = overlayCount > 0;
     return (
         <OverlayRegistryContext value={registerOverlay}>
             <View
                 collapsable={false}
-                accessibilityElementsHidden={isCovered}
-                importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+                accessibilityElementsHidden={hasOpenOverlay}
+                importantForAccessibility={hasOpenOverlay ? 'no-hide-descendants' : 'auto'}
                 style={layout.fill}
             >
                 {children}
-                {!isCovered && <DoubleTapGuard />}
+                {!hasOpenOverlay && <DoubleTapGuard />}
             </View>
         </OverlayRegistryContext>
     );

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { SectionTitle } from './SectionTitle';
+import { GroupHeading } from './GroupHeading';
 import { SurfaceCard } from './SurfaceCard';
 
 interface RowGroupProps {
@@ -13,7 +13,7 @@ export function RowGroup({ title, children }: RowGroupProps): ReactNode {
     const rows = Children.toArray(children).filter(isValidElement);
     return (
         <View>
-            {title !== undefined && <SectionTitle>{title}</SectionTitle>}
+            {title !== undefined && <GroupHeading>{title}</GroupHeading>}
             <SurfaceCard style={styles.card}>
                 {rows.map((row, index) => (
                     <Fragment key={row.key}>

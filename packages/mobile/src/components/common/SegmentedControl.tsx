@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, radii, useAppTheme, type ColorRole } from '../../styles/theme';
 import { AppText } from './AppText';
 import type { OptionListProps } from './OptionList';
 
+const SEGMENT_PADDING = 4;
 const COLOR_ROLES = {
     header: { track: 'headerContainer', label: 'onHeader', selected: 'onHeader', selectedLabel: 'header' },
     surface: { track: 'surfaceVariant', label: 'onSurfaceVariant', selected: 'surface', selectedLabel: 'onSurface' },
@@ -36,7 +38,7 @@ export function SegmentedControl<Value>({
                         aria-label={label}
                         aria-checked={isSelected}
                         onPress={() => onSelect(value)}
-                        style={styles.segment}
+                        style={[styles.segment, variant === 'header' && layout.grow]}
                     >
                         <View style={[styles.indicator, { backgroundColor: colors[isSelected ? roles.selected : 'transparent'] }]}>
                             <AppText variant="titleSmall" color={isSelected ? roles.selectedLabel : roles.label}>
@@ -52,6 +54,12 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: radii.field },
-    segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 4, borderRadius: radii.field },
-    indicator: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 10, borderRadius: 10 },
+    segment: { padding: SEGMENT_PADDING, borderRadius: radii.field },
+    indicator: {
+        minHeight: MIN_TOUCH_SIZE - 2 * SEGMENT_PADDING,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: 10,
+        borderRadius: 10,
+    },
 });

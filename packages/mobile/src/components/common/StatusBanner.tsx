@@ -25,7 +25,7 @@ export function StatusBanner({ style }: StatusBannerProps): ReactNode {
     if (!notice) return null;
     const { icon, background, content } = NOTICE_STYLES[notice];
     return (
-        <Row gap={8} aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+        <Row gap={8} style={[styles.banner, { backgroundColor: colors[background] }, style]}>
             <AppIcon name={icon} color={content} size={18} />
             <AppText variant="labelLarge" color={content} numberOfLines={2} adjustsFontSizeToFit style={layout.shrink}>
                 {t(`status.${notice}`)}

@@ -8,6 +8,7 @@ import { useClubName } from '../../hooks/useClubName';
 import { joinLabels } from '../../i18n/joinLabels';
 import { useAppSelector } from '../../state/hooks';
 import { selectHistory } from '../../state/sessions/sessionsSelectors';
+import { selectIsRestoring } from '../../state/sync/syncSelectors';
 import { SpreadCard } from '../charts/SpreadCard';
 import { NoSessionsMessage } from '../sessions/NoSessionsMessage';
 import { ClubFilter } from './ClubFilter';
@@ -27,7 +28,7 @@ interface InsightCardsProps {
 export function InsightCards({ sessions, periodOptions }: InsightCardsProps): ReactNode {
     const { t } = useTranslation();
     const getClubName = useClubName();
-    const hasHistory = useAppSelector((state) => selectHistory(state).length > 0);
+    const hasHistory = useAppSelector((state) => !selectIsRestoring(state) && selectHistory(state).length > 0);
     const [requestedClubId, setRequestedClubId] = useState<string>();
     const clubStatistics = calculateClubStatistics(sessions);
     const ranking = rankClubs(clubStatistics);

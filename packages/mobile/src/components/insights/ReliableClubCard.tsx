@@ -33,7 +33,7 @@ export function ReliableClubCard({ ranking }: ReliableClubCardProps): ReactNode 
 
     function describeRanking(): { title: string; detail: string } {
         if (ranking.status === 'insufficient') {
-            const club = getClubName(ranking.closest.clubId);
+            const club = getClubName(ranking.clubWithMostShots.clubId);
             return {
                 title: t('insights.noReliableClub'),
                 detail: t('insights.missingShots', { club, count: ranking.missingShotCount }),

@@ -50,7 +50,7 @@ export function WeekDays({ startDate, today, sessionDates }: WeekDaysProps): Rea
 }
 
 const styles = StyleSheet.create({
-    day: { flex: 1, maxWidth: 38, aspectRatio: 1, borderRadius: radii.pill },
+    day: { width: 38, flexShrink: 1, aspectRatio: 1, borderRadius: radii.pill },
     today: { borderWidth: 2, padding: 2 },
     disc: { flex: 1, borderRadius: radii.pill },
 });

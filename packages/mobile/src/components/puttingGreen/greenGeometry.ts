@@ -7,7 +7,7 @@ export const WIDE_VIEW_RADIUS_CM = 600;
 /** The green's diameter as a share of the drawing's shorter side. */
 const GREEN_SHARE = 0.92;
 
-/** Room for two labels between a guide ring and the green's edge. */
+/** The margin for two labels between a guide ring and the green's edge. */
 const MIN_GUIDE_MARGIN_PX = 40;
 
 export interface Point {

@@ -36,7 +36,7 @@ export function RecorderFrame({ recording, statistics, children }: RecorderFrame
     const isOpen = useAppSelector((state) => selectRecording(state) !== null);
     const isSaved = useAppSelector((state) => selectSessionById(state, recording.id) !== undefined);
     const [isLeaveRequested, setIsLeaveRequested] = useState(false);
-    const isFull = recording.shots.length >= MAX_SHOT_COUNT;
+    const isShotLimitReached = recording.shots.length >= MAX_SHOT_COUNT;
 
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -52,8 +52,8 @@ export function RecorderFrame({ recording, statistics, children }: RecorderFrame
     }, [isOpen, isSaved, recording.id]);
 
     useEffect(() => {
-        if (isFull) showErrorNotice(t('recorder.shotLimit', { max: MAX_SHOT_COUNT }));
-    }, [isFull, t]);
+        if (isShotLimitReached) showErrorNotice(t('recorder.shotLimit', { max: MAX_SHOT_COUNT }));
+    }, [isShotLimitReached, t]);
 
     const finishButton = (
         <AppButton label={t('recorder.finish')} tone="inverseHeader" size="small" onPress={() => dispatch(finishRecording())} />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listLadders } from '../../domain/ladders';
-import { calculateBestRun } from '../../domain/shotSummary';
+import { calculateBestRun, listLadders } from '../../domain/ladders';
 import type { Shot } from '../../domain/types';
 import { joinLabels } from '../../i18n/joinLabels';
 import { layout } from '../../styles/layout';

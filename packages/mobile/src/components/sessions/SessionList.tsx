@@ -9,7 +9,7 @@ import { joinLabels } from '../../i18n/joinLabels';
 import { useAppSelector } from '../../state/hooks';
 import { selectHistory } from '../../state/sessions/sessionsSelectors';
 import { spacing, useAppTheme } from '../../styles/theme';
-import { SectionTitle } from '../common/SectionTitle';
+import { GroupHeading } from '../common/GroupHeading';
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { NoSessionsMessage } from './NoSessionsMessage';
 import { SwipeableSessionRow } from './SwipeableSessionRow';
@@ -45,9 +45,9 @@ export function SessionList(): ReactNode {
                 }
                 ListEmptyComponent={<NoSessionsMessage title={t('sessions.emptyTitle')} hint={t('sessions.emptyHint')} />}
                 renderSectionHeader={({ section }) => (
-                    <SectionTitle>
+                    <GroupHeading>
                         {joinLabels(formatMonthAndYear(section.key), t('common.sessionCount', { count: section.data.length }))}
-                    </SectionTitle>
+                    </GroupHeading>
                 )}
                 renderItem={({ item, index, section }) => (
                     <SwipeableSessionRow

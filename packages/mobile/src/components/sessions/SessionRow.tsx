@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import { getSessionDate } from '../../domain/calendar';
-import { calculateBestRun, calculateTapInRate, summarizeTargetShots } from '../../domain/shotSummary';
+import { calculateBestRun } from '../../domain/ladders';
+import { calculateTapInRate, summarizeTargetShots } from '../../domain/shotSummary';
 import type { Session } from '../../domain/types';
 import { useLocale } from '../../hooks/useLocale';
 import { useSessionTitle } from '../../hooks/useSessionTitle';
@@ -47,7 +48,10 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactNode {
                 accessible
                 role="link"
                 aria-label={joinLabels(t(`modes.${session.mode}.name`), title, subtitle, `${result.label}: ${result.value}`)}
-                accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('sessions.delete') }]}
+                accessibilityActions={[
+                    { name: 'activate', label: t('sessions.open') },
+                    { name: 'delete', label: t('sessions.delete') },
+                ]}
                 onAccessibilityTap={openDetail}
                 onAccessibilityAction={(event) => (event.nativeEvent.actionName === 'delete' ? onDelete() : openDetail())}
                 style={styles.row}

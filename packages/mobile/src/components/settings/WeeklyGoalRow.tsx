@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '../../domain/limits';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectWeeklyGoal } from '../../state/profile/profileSelectors';
+import { selectProfile, selectWeeklyGoal } from '../../state/profile/profileSelectors';
 import { updateProfile } from '../../state/profile/profileThunks';
 import { IconAction } from '../common/IconAction';
 import { ListRow } from '../common/ListRow';
@@ -16,7 +16,13 @@ export function WeeklyGoalRow(): ReactNode {
     const { isNarrow } = useScreenSize();
     const dispatch = useAppDispatch();
     const weeklyGoal = useAppSelector(selectWeeklyGoal);
-    const changeGoal = (step: number): void => dispatch(updateProfile({ weekly_goal: weeklyGoal + step }));
+    const hasProfile = useAppSelector(selectProfile) !== null;
+
+    function changeGoal(step: number): void {
+        dispatch(updateProfile({ weekly_goal: weeklyGoal + step }));
+        AccessibilityInfo.announceForAccessibility(String(weeklyGoal + step));
+    }
+
     const stepper = (
         <Row gap={2}>
             <IconAction
@@ -26,7 +32,7 @@ export function WeeklyGoalRow(): ReactNode {
                 isDisabled={weeklyGoal <= MIN_WEEKLY_GOAL}
                 onPress={() => changeGoal(-1)}
             />
-            <NumericText variant="headlineMedium" align="center" aria-live="polite" style={styles.goal}>
+            <NumericText variant="headlineMedium" align="center" style={styles.goal}>
                 {String(weeklyGoal)}
             </NumericText>
             <IconAction
@@ -42,8 +48,8 @@ export function WeeklyGoalRow(): ReactNode {
         <ListRow
             icon={isNarrow ? undefined : 'flag-checkered'}
             title={t('settings.weeklyGoal')}
-            description={t('settings.weeklyGoalHint')}
-            accessory={stepper}
+            description={t(hasProfile ? 'settings.weeklyGoalHint' : 'status.restoring')}
+            accessory={hasProfile && stepper}
         />
     );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Club } from '../../domain/types';
+import { useRestoreProgress } from '../../hooks/useRestoreProgress';
 import { addClub } from '../../state/clubs/clubsThunks';
 import { useAppDispatch } from '../../state/hooks';
 import { ClubNameDialog } from '../clubs/ClubNameDialog';
@@ -20,6 +21,7 @@ interface ClubCardProps {
 export function ClubCard({ clubs, selectedClub, onSelect }: ClubCardProps): ReactNode {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const restoreProgress = useRestoreProgress();
     const [isAdding, setIsAdding] = useState(false);
     const addButton = (
         <AppButton
@@ -32,7 +34,7 @@ export function ClubCard({ clubs, selectedClub, onSelect }: ClubCardProps): Reac
         />
     );
     return (
-        <SurfaceCard title={t('setup.club')} accessory={addButton}>
+        <SurfaceCard title={t('setup.club')} subtitle={restoreProgress?.title} accessory={addButton}>
             {selectedClub ? (
                 <ClubPicker clubs={clubs} selectedClub={selectedClub} onSelect={onSelect} />
             ) : (

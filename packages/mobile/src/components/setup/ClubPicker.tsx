@@ -44,27 +44,41 @@ interface ClubPickerProps {
     onSelect: (clubId: string) => void;
 }
 
-/** The iOS picker is an inline wheel, so the field opens it in a sheet. */
-function WheelClubPicker({ clubs, selectedClub, onSelect }: ClubPickerProps): ReactNode {
-    const { t } = useTranslation();
+// The selection's state is inside the dialog: Paper's Portal renders one commit late, which would turn the wheel back.
+function ClubWheel({ clubs, selectedClub, onSelect }: ClubPickerProps): ReactNode {
     const { colors } = useAppTheme();
+    const [clubId, setClubId] = useState(selectedClub.id);
+
+    function selectClub(selectedClubId: string): void {
+        setClubId(selectedClubId);
+        onSelect(selectedClubId);
+    }
+
+    return (
+        <Picker
+            testID="club-picker"
+            selectedValue={clubId}
+            onValueChange={selectClub}
+            itemStyle={{ color: colors.onSurface, fontFamily: fontFamilies.medium }}
+        >
+            {clubs.map(({ id, name }) => (
+                <Picker.Item key={id} value={id} label={name} color={colors.onSurface} />
+            ))}
+        </Picker>
+    );
+}
+
+/** The iOS picker is an inline wheel, so the field opens it in a sheet. */
+function WheelClubPicker(props: ClubPickerProps): ReactNode {
+    const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     const closeSheet = (): void => setIsOpen(false);
     return (
         <>
-            <ClubField club={selectedClub} onPress={() => setIsOpen(true)} />
+            <ClubField club={props.selectedClub} onPress={() => setIsOpen(true)} />
             {isOpen && (
                 <AppDialog title={t('setup.club')} position="bottom" onDismiss={closeSheet}>
-                    <Picker
-                        testID="club-picker"
-                        selectedValue={selectedClub.id}
-                        onValueChange={(clubId) => onSelect(clubId)}
-                        itemStyle={{ color: colors.onSurface, fontFamily: fontFamilies.medium }}
-                    >
-                        {clubs.map(({ id, name }) => (
-                            <Picker.Item key={id} value={id} label={name} color={colors.onSurface} />
-                        ))}
-                    </Picker>
+                    <ClubWheel {...props} />
                     <AppButton label={t('common.done')} onPress={closeSheet} />
                 </AppDialog>
             )}

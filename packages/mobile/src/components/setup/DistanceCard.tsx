@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MAX_DISTANCE_M, MIN_DISTANCE_M } from '../../domain/limits';
 import { useLocale } from '../../hooks/useLocale';
 import { useScreenSize } from '../../hooks/useScreenSize';
@@ -26,6 +26,12 @@ export function DistanceCard({ distanceM, onChange }: DistanceCardProps): ReactN
     const { colors } = useAppTheme();
     const { formatDistance, unitSystem } = useLocale();
     const { isNarrow, isShort } = useScreenSize();
+
+    function changeDistance(stepM: number): void {
+        onChange(distanceM + stepM);
+        AccessibilityInfo.announceForAccessibility(formatDistance(distanceM + stepM));
+    }
+
     return (
         <SurfaceCard title={t('setup.distance')}>
             {!(isNarrow && isShort) && <DistanceIllustration distanceM={distanceM} />}
@@ -36,7 +42,7 @@ export function DistanceCard({ distanceM, onChange }: DistanceCardProps): ReactN
                     tone="primaryContainer"
                     size={STEP_BUTTON_SIZE}
                     isDisabled={distanceM <= MIN_DISTANCE_M}
-                    onPress={() => onChange(distanceM - 1)}
+                    onPress={() => changeDistance(-1)}
                 />
                 <View style={layout.center}>
                     <NumericText variant={isNarrow ? 'displaySmall' : 'displayMedium'}>{formatDistance(distanceM)}</NumericText>
@@ -50,12 +56,12 @@ export function DistanceCard({ distanceM, onChange }: DistanceCardProps): ReactN
                     tone="primaryContainer"
                     size={STEP_BUTTON_SIZE}
                     isDisabled={distanceM >= MAX_DISTANCE_M}
-                    onPress={() => onChange(distanceM + 1)}
+                    onPress={() => changeDistance(1)}
                 />
             </Row>
             <Slider
                 accessibilityLabel={t('setup.distance')}
-                aria-valuetext={formatDistance(distanceM)}
+                accessibilityValue={{ text: formatDistance(distanceM) }}
                 minimumValue={MIN_DISTANCE_M}
                 maximumValue={MAX_DISTANCE_M}
                 step={1}
@@ -77,5 +83,6 @@ export function DistanceCard({ distanceM, onChange }: DistanceCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
-    slider: { height: MIN_TOUCH_SIZE, marginVertical: -10 },
+    // In a row, Android's native slider stretches to the full height, which is its touch area.
+    slider: { flexDirection: 'row', height: MIN_TOUCH_SIZE, marginVertical: -10 },
 });

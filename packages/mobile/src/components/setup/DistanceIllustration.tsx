@@ -35,7 +35,7 @@ export function DistanceIllustration({ distanceM }: DistanceIllustrationProps): 
                 <DottedTrajectory path={`M${BALL_X} ${GROUND_Y - 4} ${carry} ${bounceAndRoll}`} />
                 <Circle cx={BALL_X} cy={GROUND_Y - 6} r={6} fill={drawingColors.white} />
             </Svg>
-            <Animated.View style={[StyleSheet.absoluteFill, flagStyle]}>
+            <Animated.View testID="setup-flag" style={[StyleSheet.absoluteFill, flagStyle]}>
                 <Svg width={BALL_X + FLAG_MARGIN} height={HEIGHT}>
                     <Ellipse cx={BALL_X} cy={GROUND_Y + 4} rx={7} ry={2.5} fill={drawingColors.navy} />
                     <Flagstick base={{ x: BALL_X, y: GROUND_Y + 3 }} height={64} />

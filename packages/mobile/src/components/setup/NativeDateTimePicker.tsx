@@ -15,6 +15,7 @@ function AndroidDateTimePicker({ value, minimumDate, maximumDate, onConfirm, onD
     const openDialogs = useEffectEvent(() => {
         const sharedOptions = {
             onDismiss,
+            onError: onDismiss,
             positiveButton: { label: t('common.done') },
             negativeButton: { label: t('common.cancel') },
         };
@@ -40,13 +41,13 @@ function AndroidDateTimePicker({ value, minimumDate, maximumDate, onConfirm, onD
     return null;
 }
 
-function IosDateTimePicker({ value, minimumDate, maximumDate, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+function DateTimeWheel({ value, minimumDate, maximumDate, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
     const { t } = useTranslation();
     const { colors, dark } = useAppTheme();
     const { languageTag } = useLocale();
     const [selectedDate, setSelectedDate] = useState(value);
     return (
-        <AppDialog title={t('setup.when')} position="bottom" onDismiss={onDismiss}>
+        <>
             <DateTimePicker
                 testID="date-time-picker"
                 mode="datetime"
@@ -61,6 +62,15 @@ function IosDateTimePicker({ value, minimumDate, maximumDate, onConfirm, onDismi
                 style={styles.wheel}
             />
             <DialogActions confirmLabel={t('common.done')} onConfirm={() => onConfirm(selectedDate)} onCancel={onDismiss} />
+        </>
+    );
+}
+
+function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <AppDialog title={t('setup.when')} position="bottom" onDismiss={props.onDismiss}>
+            <DateTimeWheel {...props} />
         </AppDialog>
     );
 }

@@ -2,7 +2,7 @@ import { clamp, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWallClockTimestamp } from '../../domain/calendar';
-import { MIN_START_TIME } from '../../domain/limits';
+import { MIN_TIME } from '../../domain/limits';
 import type { SessionStart } from '../../domain/types';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
@@ -23,7 +23,7 @@ export function StartTimeRow({ start, onChange }: StartTimeRowProps): ReactNode 
 
     function confirmStartTime(startTime: Date): void {
         setPickerOpenedAt(null);
-        onChange(clamp(startTime, { start: MIN_START_TIME, end: clock.getCurrentTime() }));
+        onChange(clamp(startTime, { start: MIN_TIME, end: clock.getCurrentTime() }));
     }
 
     return (
@@ -39,7 +39,7 @@ export function StartTimeRow({ start, onChange }: StartTimeRowProps): ReactNode 
             {pickerOpenedAt && (
                 <DateTimePicker
                     value={start ? parseISO(getWallClockTimestamp(start)) : pickerOpenedAt}
-                    minimumDate={MIN_START_TIME}
+                    minimumDate={MIN_TIME}
                     maximumDate={pickerOpenedAt}
                     onConfirm={confirmStartTime}
                     onDismiss={() => setPickerOpenedAt(null)}

@@ -2,12 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionInfo } from 'react-native';
 import type { Offset } from '../../domain/types';
+import { useLocale } from '../../hooks/useLocale';
 
-const ZONE_DISTANCES = [
-    { zone: 'ft1', distanceCm: 20 },
-    { zone: 'ft3', distanceCm: 60 },
-    { zone: 'out', distanceCm: 150 },
-] as const;
+const DISTANCES_CM = [20, 60, 150, 300, 600];
 
 const SIDE_VECTORS = [
     { side: 'short', x: 0, y: -1 },
@@ -21,17 +18,21 @@ interface ShotAction {
     offset: Offset;
 }
 
-/** Returns the screen-reader actions that replace a tap on the green: one for each zone and side. */
+/** Returns the screen-reader actions that replace a tap on the green: one for each distance and side. */
 export function useShotActions(): ShotAction[] {
     const { t } = useTranslation();
+    const { formatProximity } = useLocale();
     return useMemo(
         () =>
-            ZONE_DISTANCES.flatMap(({ zone, distanceCm }) =>
+            DISTANCES_CM.flatMap((distanceCm) =>
                 SIDE_VECTORS.map(({ side, x, y }) => ({
-                    action: { name: `${zone}-${side}`, label: t(`green.position.${side}`, { distance: t(`zones.${zone}`) }) },
+                    action: {
+                        name: `${side}-${distanceCm}`,
+                        label: t(`green.position.${side}`, { distance: formatProximity(distanceCm) }),
+                    },
                     offset: { xCm: x * distanceCm, yCm: y * distanceCm },
                 }))
             ),
-        [t]
+        [t, formatProximity]
     );
 }

@@ -19,7 +19,7 @@ it('gives a tie to the club with more shots', () => {
 it('reports the shots that the closest club lacks when none has 30', () => {
     const statistics = calculateClubStatistics([buildClubSession('a', 5, 5), buildClubSession('b', 1, 22)]);
 
-    expect(rankClubs(statistics)).toMatchObject({ closest: { clubId: 'b' }, missingShotCount: 8 });
+    expect(rankClubs(statistics)).toMatchObject({ clubWithMostShots: { clubId: 'b' }, missingShotCount: 8 });
 });
 
 it('has no ranking for Leap Frog sessions', () => {

@@ -1,6 +1,6 @@
 import { buildLeapFrogShots, buildShot, buildTargetShots } from '../../../tests/factories';
+import { calculateBestRun } from '../ladders';
 import {
-    calculateBestRun,
     calculateDurationSeconds,
     calculatePointDifference,
     calculateTapInRate,

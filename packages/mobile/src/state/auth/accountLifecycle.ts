@@ -43,7 +43,7 @@ export function closeAccount({ reason, shouldEraseData }: { reason: SignOutReaso
         syncScheduler.cancel();
         dispatch(signedOut(reason));
         if (shouldEraseData) writeQueue.enqueue(() => eraseAccountData(storage, account.userId));
-        writeQueue.enqueue(() => fileSharing.deleteSharedFiles());
+        fileSharing.deleteSharedFiles().catch(console.warn);
         // The token goes last: if the app is killed earlier, the next launch gets the same 401 and completes the erasure.
         writeQueue.enqueue(() => tokenStore.deleteToken());
     };

@@ -14,7 +14,7 @@ import {
     postSignIn,
     postSignOut,
     postSignUp,
-    type AuthResponse,
+    type SignInResponse,
 } from './api/authApi';
 import { selectCredentials } from './authSelectors';
 
@@ -23,7 +23,7 @@ interface EmailAndPassword {
     password: string;
 }
 
-function completeSignIn({ access_token, email, profile }: AuthResponse, { isNewAccount = false } = {}): AppThunk<Promise<void>> {
+function completeSignIn({ access_token, email, profile }: SignInResponse, { isNewAccount = false } = {}): AppThunk<Promise<void>> {
     return (dispatch, _getState, { clock, storage, syncScheduler, tokenStore, writeQueue }) =>
         syncScheduler.runExclusively(async () => {
             const credentials = { account: { userId: profile.id, email }, accessToken: access_token };

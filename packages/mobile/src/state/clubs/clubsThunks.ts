@@ -15,7 +15,7 @@ function editClub(clubId: string, fields: Partial<Club>): AppThunk {
     };
 }
 
-/** Returns the club's id. A name that is already in use selects that club, and restores it if it is archived. */
+/** Returns the club's id. A name that is already in use selects that club, and restores it if it is archived or deleted. */
 export function addClub(name: string): AppThunk<string> {
     return (dispatch, getState, { clock, generateId }) => {
         const clubs = selectAllClubs(getState());

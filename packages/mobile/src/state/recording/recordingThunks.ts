@@ -11,7 +11,7 @@ import { selectRecording } from './recordingSelectors';
 import { lastShotUndone, recordingDiscarded, recordingResumed, recordingStarted, shotRecorded } from './recordingSlice';
 
 /** `startTime` defaults to the current time. Does nothing while a recording with shots exists. */
-export function startRecording({ mode, club_id, distance_m }: SessionSetup, startTime?: Date | null): AppThunk {
+export function createRecording({ mode, club_id, distance_m }: SessionSetup, startTime?: Date | null): AppThunk {
     return (dispatch, getState, { clock, generateId }) => {
         const recording = selectRecording(getState());
         if (recording && recording.shots.length > 0) return;

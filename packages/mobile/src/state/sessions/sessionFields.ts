@@ -1,10 +1,10 @@
 import { clamp } from 'date-fns';
 import { toSessionStart } from '../../domain/calendar';
-import { clampValue, MAX_DISTANCE_M, MIN_DISTANCE_M, MIN_START_TIME } from '../../domain/limits';
+import { clampValue, MAX_DISTANCE_M, MIN_DISTANCE_M, MIN_TIME } from '../../domain/limits';
 import type { SessionStart } from '../../domain/types';
 
 export function clampSessionStart(startTime: Date, currentTime: Date): SessionStart {
-    return toSessionStart(clamp(startTime, { start: MIN_START_TIME, end: currentTime }));
+    return toSessionStart(clamp(startTime, { start: MIN_TIME, end: currentTime }));
 }
 
 export function clampDistanceM(distanceM: number): number {

@@ -41,7 +41,7 @@ export function mergeServerRows(rows: ApiSchemas['PushResponse'], pushedChanges:
  * The clubs of pending sessions and of the recording are queued again, because the server no longer has them.
  */
 export function applyServerWipe(wipedAt: string | null): AppThunk {
-    return (dispatch, getState, { fileSharing, writeQueue }) => {
+    return (dispatch, getState, { fileSharing }) => {
         const state = getState();
         if (wipedAt === selectCheckpoint(state).wipedAt) return;
         const pendingChanges = selectPendingChangesByRowId(state);
@@ -50,6 +50,6 @@ export function applyServerWipe(wipedAt: string | null): AppThunk {
         const requiredClubs = selectAllClubs(state).filter((club) => requiredClubIds.has(club.id) && !pendingChanges[club.id]);
         dispatch(queueChanges(requiredClubs.map(toClubChange)));
         dispatch(wipeDetected({ wipedAt, retainedRowIds: Object.keys(selectPendingChangesByRowId(getState())) }));
-        writeQueue.enqueue(() => fileSharing.deleteSharedFiles());
+        fileSharing.deleteSharedFiles().catch(console.warn);
     };
 }

@@ -37,3 +37,9 @@ it.each([
 
     expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
+
+it("limits a system time of 1970 to the server's range", () => {
+    jest.useFakeTimers({ now: 0 });
+
+    expect(createDeviceServices().clock.getCurrentTime().getFullYear()).toBe(2000);
+});

@@ -32,6 +32,19 @@ describe('updateProfile', () => {
         expect(phone.select(selectWeeklyGoal)).toBe(expectedGoal);
     });
 
+    it("keeps the server's goal when the token outlived the stored profile", async () => {
+        const phone = await launchPhone(createTestApi({ weeklyGoal: 8 }));
+        phone.storage.entries.clear();
+        phone.network.setConnected(false);
+        await phone.launch();
+
+        phone.dispatch(updateProfile({ language: 'de' }));
+        phone.network.setConnected(true);
+        await phone.sync();
+
+        expect(phone.select(selectWeeklyGoal)).toBe(8);
+    });
+
     it('leaves the default goal while signed out', async () => {
         const phone = await launchSignedOutPhone();
 

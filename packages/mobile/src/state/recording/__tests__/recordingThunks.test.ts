@@ -2,7 +2,7 @@ import { buildSession, DEFAULT_CLUB } from '../../../../tests/factories';
 import { launchPhone } from '../../../../tests/sync/TestPhone';
 import { selectHistory } from '../../sessions/sessionsSelectors';
 import { selectRecording } from '../recordingSelectors';
-import { finishRecording, recordLeapFrogShot, recordTargetShot, startRecording, undoLastShot } from '../recordingThunks';
+import { finishRecording, recordLeapFrogShot, recordTargetShot, createRecording, undoLastShot } from '../recordingThunks';
 
 jest.useFakeTimers();
 
@@ -10,11 +10,11 @@ const SETUP = { mode: 'target', club_id: DEFAULT_CLUB.id, distance_m: 10 } as co
 
 async function launchRecordingPhone(mode: 'target' | 'leapfrog' = 'target') {
     const phone = await launchPhone();
-    phone.dispatch(startRecording({ ...SETUP, mode }));
+    phone.dispatch(createRecording({ ...SETUP, mode }));
     return phone;
 }
 
-describe('startRecording', () => {
+describe('createRecording', () => {
     it('starts at the current time, with the UTC offset of the phone', async () => {
         const phone = await launchRecordingPhone();
 
@@ -24,7 +24,7 @@ describe('startRecording', () => {
     it('keeps a past start, while shots get the current time', async () => {
         const phone = await launchPhone();
 
-        phone.dispatch(startRecording(SETUP, new Date('2027-01-02T09:00:00Z')));
+        phone.dispatch(createRecording(SETUP, new Date('2027-01-02T09:00:00Z')));
         phone.dispatch(recordTargetShot('holed'));
 
         expect(phone.select(selectRecording)).toMatchObject({
@@ -37,7 +37,7 @@ describe('startRecording', () => {
         const session = buildSession();
         const phone = await launchPhone();
 
-        phone.dispatch(startRecording(session));
+        phone.dispatch(createRecording(session));
 
         expect(phone.select(selectRecording)).toMatchObject({ id: expect.not.stringMatching(session.id), shots: [] });
     });
@@ -45,7 +45,7 @@ describe('startRecording', () => {
     it('replaces a recording without shots', async () => {
         const phone = await launchRecordingPhone();
 
-        phone.dispatch(startRecording({ ...SETUP, distance_m: 25 }));
+        phone.dispatch(createRecording({ ...SETUP, distance_m: 25 }));
 
         expect(phone.select(selectRecording)?.distance_m).toBe(25);
     });
@@ -54,7 +54,7 @@ describe('startRecording', () => {
         const phone = await launchRecordingPhone();
         phone.dispatch(recordTargetShot('holed'));
 
-        phone.dispatch(startRecording({ ...SETUP, distance_m: 25 }));
+        phone.dispatch(createRecording({ ...SETUP, distance_m: 25 }));
 
         expect(phone.select(selectRecording)).toMatchObject({ distance_m: 10, shots: [{ zone: 'holed' }] });
     });

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Caption } from './Caption';
 
-interface SectionTitleProps {
+interface GroupHeadingProps {
     children: string;
 }
 
-export function SectionTitle({ children }: SectionTitleProps): ReactNode {
+export function GroupHeading({ children }: GroupHeadingProps): ReactNode {
     return (
         <Caption role="heading" variant="labelLarge" style={styles.title}>
             {children}

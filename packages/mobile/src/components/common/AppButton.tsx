@@ -6,7 +6,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { TONES, type Tone } from './tones';
 
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALES = { small: 1.3, medium: 1.3, large: 1 };
 const LABEL_VARIANTS = { small: 'titleSmall', medium: 'titleMedium', large: 'titleLarge' } satisfies Record<string, TextVariant>;
 
 interface AppButtonProps {
@@ -56,7 +56,7 @@ export function AppButton(props: AppButtonProps): ReactNode {
                         variant={LABEL_VARIANTS[size]}
                         color={content}
                         align="center"
-                        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                        maxFontSizeMultiplier={MAX_LABEL_SCALES[size]}
                         style={styles.label}
                     >
                         {label}

@@ -1,9 +1,9 @@
 from chipmark_api.schemas.auth import (
-    SignInResponse,
     GoogleSignInRequest,
     ResetCodeRequest,
     ResetConfirmRequest,
     SignInRequest,
+    SignInResponse,
     SignUpRequest,
 )
 from chipmark_api.schemas.changes import Change, ClubUpsert, ProfileUpsert, SessionDelete, SessionUpsert

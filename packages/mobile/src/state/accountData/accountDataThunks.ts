@@ -5,7 +5,7 @@ import { closeAccount } from '../auth/accountLifecycle';
 import { callApi, throwIfAborted } from '../auth/authorizedRequest';
 import { selectAllClubs } from '../clubs/clubsSelectors';
 import { selectProfile } from '../profile/profileSelectors';
-import { recordingDiscarded } from '../recording/recordingSlice';
+import { discardRecording } from '../recording/recordingSlice';
 import { selectHistory } from '../sessions/sessionsSelectors';
 import type { AppThunk, RootState } from '../store';
 import { applyServerWipe } from '../sync/serverRows';
@@ -61,7 +61,7 @@ function syncAndWipe(signal: AbortSignal): AppThunk<Promise<void>> {
         const { profile } = await dispatch(callApi((context) => postWipe(context, body), signal));
         throwIfAborted(signal);
         dispatch(changesDequeued(selectRejectedChanges(getState())));
-        dispatch(recordingDiscarded());
+        dispatch(discardRecording());
         dispatch(applyServerWipe(profile.wiped_at));
     };
 }

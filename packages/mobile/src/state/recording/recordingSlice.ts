@@ -20,16 +20,16 @@ export const recordingSlice = createSlice({
     initialState,
     reducers: {
         recordingStarted: (_state, action: PayloadAction<Recording>) => ({ current: action.payload, isInterrupted: false }),
-        recordingResumed(state) {
+        resumeRecording(state) {
             state.isInterrupted = false;
         },
         recordingInterrupted: ({ current }) => (current?.shots.length ? { current, isInterrupted: true } : initialState),
-        recordingDiscarded: () => initialState,
+        discardRecording: () => initialState,
         shotRecorded(state, action: PayloadAction<Shot>) {
             state.current?.shots.push(action.payload);
             state.isInterrupted = false;
         },
-        lastShotUndone(state) {
+        undoLastShot(state) {
             state.current?.shots.pop();
             state.isInterrupted = false;
         },
@@ -47,5 +47,5 @@ export const recordingSlice = createSlice({
     },
 });
 
-export const { lastShotUndone, recordingDiscarded, recordingInterrupted, recordingResumed, recordingStarted, shotRecorded } =
+export const { undoLastShot, discardRecording, recordingInterrupted, resumeRecording, recordingStarted, shotRecorded } =
     recordingSlice.actions;

@@ -8,7 +8,7 @@ import { clampDistanceM, clampSessionStart } from '../sessions/sessionFields';
 import type { AppThunk } from '../store';
 import { queueChanges } from '../sync/syncThunks';
 import { selectRecording } from './recordingSelectors';
-import { lastShotUndone, recordingDiscarded, recordingResumed, recordingStarted, shotRecorded } from './recordingSlice';
+import { undoLastShot, discardRecording, resumeRecording, recordingStarted, shotRecorded } from './recordingSlice';
 
 /** `startTime` defaults to the current time. Does nothing while a recording with shots exists. */
 export function createRecording({ mode, club_id, distance_m }: SessionSetup, startTime?: Date | null): AppThunk {
@@ -79,7 +79,7 @@ export function finishRecording(): AppThunk<string | null> {
     return (dispatch, getState, { clock }) => {
         const recording = selectRecording(getState());
         if (!recording || recording.shots.length === 0) {
-            dispatch(recordingDiscarded());
+            dispatch(discardRecording());
             return null;
         }
         const { status, shots, ...sessionFields } = recording;
@@ -96,4 +96,4 @@ export function finishRecording(): AppThunk<string | null> {
     };
 }
 
-export { lastShotUndone as undoLastShot, recordingDiscarded as discardRecording, recordingResumed as resumeRecording };
+export { undoLastShot, discardRecording, resumeRecording };

@@ -32,7 +32,7 @@ describe('createI18n without native Intl.PluralRules and Intl.Locale, as on Herm
     });
 
     it("formats a count with the locale's group separator", () => {
-        expect(createI18n('de-DE').t('common.shotCount', { count: 1240 })).toBe('1.240 Chips');
+        expect(createI18n('de-DE').t('common.shotCount', { count: 1240 })).toBe('1.240\u00a0Chips');
     });
 
     it('does not HTML-escape an interpolated value', () => {

@@ -13,7 +13,7 @@ export interface FakeApiSwitches {
     refusalStatus: number | null;
 }
 
-export interface FakeApiOptions {
+interface FakeApiOptions {
     clock: Clock;
     /** Replaces the reset mail. */
     onResetCode?: (email: string, resetCode: string) => void;

@@ -1,7 +1,7 @@
 import type { AccountRows } from '../../src/domain/exportFile';
 import type { Club, Session } from '../../src/domain/types';
 import type { ApiSchemas } from '../../src/services/apiClient';
-import { getNextTimestamp } from '../../src/state/rows';
+import { getNextTimestamp } from '../../src/state/getNextTimestamp';
 import type { Change } from '../../src/state/types';
 import { RefusalError } from './fakeHttp';
 

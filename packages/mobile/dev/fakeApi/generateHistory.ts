@@ -1,7 +1,8 @@
 import { addSeconds, min, set, subDays, subHours } from 'date-fns';
 import { toSessionStart } from '../../src/domain/calendar';
+import { clampValue } from '../../src/domain/clampValue';
 import { getNextLadderNumber, isLeapResultAllowed } from '../../src/domain/ladders';
-import { clampValue, MAX_OFFSET_CM } from '../../src/domain/limits';
+import { MAX_OFFSET_CM } from '../../src/domain/limits';
 import { calculateDurationSeconds } from '../../src/domain/shotSummary';
 import type { Club, Session, Shot } from '../../src/domain/types';
 import { calculateDistanceCm, classifyOffset } from '../../src/domain/zones';
@@ -22,14 +23,14 @@ const HOLED_RADIUS_CM = 14;
 const FARTHER_PROBABILITY = 0.72;
 const LEAP_FROG_INTERVAL = 5;
 
-export interface HistoryOptions {
+interface HistoryOptions {
     seed: number;
     sessionCount: number;
     dayCount: number;
     endTime: Date;
 }
 
-export interface GeneratedHistory {
+interface GeneratedHistory {
     clubs: Club[];
     sessions: Session[];
 }

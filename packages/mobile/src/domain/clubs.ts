@@ -1,4 +1,5 @@
-import { countCharacters, MAX_ACTIVE_CLUB_COUNT, MAX_CLUB_NAME_LENGTH } from './limits';
+import { countCharacters } from './countCharacters';
+import { MAX_ACTIVE_CLUB_COUNT, MAX_CLUB_NAME_LENGTH } from './limits';
 import type { Club } from './types';
 
 export type ClubError = 'nameEmpty' | 'nameTooLong' | 'nameTaken' | 'tooManyClubs';

@@ -3,7 +3,7 @@ import type { ShotTotals } from './shotSummary';
 /** The standard normal quantile for a two-sided 95% interval. */
 const Z_SCORE = 1.959964;
 
-export interface Interval {
+interface Interval {
     lower: number;
     upper: number;
 }

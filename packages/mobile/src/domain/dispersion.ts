@@ -6,9 +6,9 @@ import { calculateDistanceCm } from './zones';
 const MIN_MISS_COUNT_FOR_BIAS = 5;
 const MIN_SHARE_FOR_BIAS = 0.6;
 
-export type LateralSide = 'left' | 'right';
-export type DepthSide = 'short' | 'long';
-export type Direction = LateralSide | DepthSide | `${DepthSide}_${LateralSide}`;
+type LateralSide = 'left' | 'right';
+type DepthSide = 'short' | 'long';
+type Direction = LateralSide | DepthSide | `${DepthSide}_${LateralSide}`;
 export type MissSideCounts = Record<LateralSide | DepthSide, number>;
 
 /** Null for a holed shot and for a Leap Frog shot. */

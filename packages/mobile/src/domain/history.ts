@@ -5,7 +5,7 @@ import type { LocalDate, Session, SessionSetup } from './types';
 /** Saved sessions in descending `started_at` order. */
 export type History = readonly Session[];
 
-export interface MonthGroup {
+interface MonthGroup {
     firstDate: LocalDate;
     sessions: Session[];
 }

@@ -13,12 +13,3 @@ export const RESET_CODE_LENGTH = 8;
 /** One day after the server's minimum, so that the year is 2000 in every time zone. */
 export const MIN_TIME = new Date('2000-01-02T00:00:00Z');
 export const MAX_TIME = new Date('2100-01-01T00:00:00Z');
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-    return Math.min(Math.max(value, minimum), maximum);
-}
-
-/** Counts code points, as the server does; `text.length` counts an emoji twice. */
-export function countCharacters(text: string): number {
-    return [...text].length;
-}

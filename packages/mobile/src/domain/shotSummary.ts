@@ -8,7 +8,7 @@ export interface ShotTotals {
     tapInCount: number;
 }
 
-export interface ShotSummary extends ShotTotals {
+interface ShotSummary extends ShotTotals {
     zoneCounts: Record<Zone, number>;
 }
 

@@ -1,4 +1,5 @@
-import { countCharacters, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_LENGTH } from './limits';
+import { countCharacters } from './countCharacters';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_LENGTH } from './limits';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 

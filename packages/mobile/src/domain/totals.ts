@@ -5,14 +5,14 @@ import { listPeriods, type PeriodOptions } from './periods';
 import { calculatePointDifference, calculateTapInRate, summarizeTargetShots, type ShotTotals } from './shotSummary';
 import type { LocalDate, Session } from './types';
 
-export interface ActivityTotals {
+interface ActivityTotals {
     sessionCount: number;
     shotCount: number;
     holedCount: number;
     durationMinutes: number;
 }
 
-export interface RecentResult extends ShotTotals {
+interface RecentResult extends ShotTotals {
     sessions: Session[];
     /** Against the 7 days before; null when either range has no target shots. */
     pointDifference: number | null;

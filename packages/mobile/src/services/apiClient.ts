@@ -5,7 +5,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiSchemas = components['schemas'];
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
     baseURL: string;
     adapter?: AxiosAdapter;
 }

@@ -33,7 +33,7 @@ const rootReducer = combineSlices(
     syncSlice
 );
 
-export interface ThunkContext extends Services {
+interface ThunkContext extends Services {
     syncScheduler: SyncScheduler;
     timers: Timers;
     writeQueue: WriteQueue;

@@ -112,7 +112,7 @@ const fonts: MD3Theme['fonts'] = {
 
 export type ColorRole = keyof Palette;
 export type TextVariant = `${Exclude<keyof typeof fonts, 'default'>}`;
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 
 /** Sets every remaining Material role from `palette`, so that none keeps Paper's default purple. */
 function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {

@@ -7,7 +7,7 @@ import type { RequestContext } from '../../src/services/apiClient';
 import { getFailureCode, getRejectedChangeIndex } from '../../src/services/apiErrors';
 import { fetchExport, postWipe, requestAccountDeletion } from '../../src/state/accountData/api/accountDataApi';
 import { postSignIn, postSignOut, postSignUp } from '../../src/state/auth/api/authApi';
-import { toClubChange, toSessionChange } from '../../src/state/rows';
+import { toClubChange, toSessionChange } from '../../src/state/rowChanges';
 import { fetchChangedRows, postChanges } from '../../src/state/sync/api/syncApi';
 import type { Change } from '../../src/state/types';
 import { buildSession, DEFAULT_CLUB } from '../factories';

@@ -2,7 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { buildHttpError, buildNetworkError, getRoute, type Refusal } from '../../dev/fakeApi/fakeHttp';
 import type { NetworkStatus } from '../../src/services/types';
 
-export interface SentRequest {
+interface SentRequest {
     route: string;
     body: string | undefined;
     params: unknown;

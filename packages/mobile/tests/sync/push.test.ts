@@ -1,5 +1,5 @@
 import { addClub, renameClub } from '../../src/state/clubs/clubsThunks';
-import { toSessionChange } from '../../src/state/rows';
+import { toSessionChange } from '../../src/state/rowChanges';
 import { selectHistory } from '../../src/state/sessions/sessionsSelectors';
 import { deleteSession, editSession } from '../../src/state/sessions/sessionsThunks';
 import {

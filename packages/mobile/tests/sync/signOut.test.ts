@@ -4,7 +4,7 @@ import { callApi } from '../../src/state/auth/authorizedRequest';
 import { selectAccount, selectSignOutReason } from '../../src/state/auth/authSelectors';
 import { signOut } from '../../src/state/auth/authThunks';
 import { selectIsRecordingInterrupted, selectRecording } from '../../src/state/recording/recordingSelectors';
-import { toSessionChange } from '../../src/state/rows';
+import { toSessionChange } from '../../src/state/rowChanges';
 import { selectIsOffline } from '../../src/state/sync/syncSelectors';
 import { queueChanges } from '../../src/state/sync/syncThunks';
 import { buildSession } from '../factories';

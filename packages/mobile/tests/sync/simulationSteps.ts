@@ -20,7 +20,7 @@ interface StepContext {
     choice: number;
 }
 
-export interface StepType {
+interface StepType {
     weight: number;
     run(context: StepContext): unknown;
 }

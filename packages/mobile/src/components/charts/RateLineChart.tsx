@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
-import { clampValue } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
 import { useLocale } from '../../hooks/useLocale';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { useAppTheme } from '../../styles/theme';

@@ -1,4 +1,4 @@
-import { clampValue } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
 
 export const CHART_HEIGHT = 176;
 export const PLOT_LEFT = 42;
@@ -9,7 +9,7 @@ const POINT_INSET = 10;
 const TICK_STEP_PERCENT = 20;
 const MIN_STEP_COUNT = 3;
 
-export interface LineChartScale {
+interface LineChartScale {
     tickRates: number[];
     getX(index: number): number;
     getY(rate: number): number;

@@ -4,7 +4,7 @@ import type { ColorRole, TextVariant } from '../../styles/theme';
 import { AppText } from './AppText';
 import { NumericText } from './NumericText';
 
-export interface StatisticProps {
+interface StatisticProps {
     label: string;
     value: string;
     variant?: TextVariant;

@@ -1,4 +1,4 @@
-import { clampValue } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
 import type { Point, Size } from '../puttingGreen/greenGeometry';
 
 const MIN_STEP_COUNT = 5;

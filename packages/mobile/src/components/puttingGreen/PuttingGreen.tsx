@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
-import { clampValue } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
 import type { Offset } from '../../domain/types';
 import { drawingColors, radii } from '../../styles/theme';
 import { BallMarker } from './BallMarker';

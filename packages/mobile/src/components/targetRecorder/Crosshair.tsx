@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { clampValue } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
 import { calculateDistanceCm, classifyOffset } from '../../domain/zones';
 import { useLocale } from '../../hooks/useLocale';
 import { joinLabels } from '../../i18n/joinLabels';

@@ -4,7 +4,7 @@ import { removeUnreadableEntries, type StoredAccount } from '../persistence/acco
 import { eraseAccountData } from '../persistence/accountWriter';
 import type { StorageEntryName } from '../persistence/storageKeys';
 import { selectProfile } from '../profile/profileSelectors';
-import { toClubChange, toProfileChange, toSessionChange } from '../rows';
+import { toClubChange, toProfileChange, toSessionChange } from '../rowChanges';
 import { selectSessionEntities } from '../sessions/sessionsSelectors';
 import type { AppThunk } from '../store';
 import { cursorChanged } from '../sync/syncSlice';

@@ -1,7 +1,8 @@
 import { findClubByName, normalizeClubName } from '../../domain/clubs';
 import type { Club } from '../../domain/types';
+import { getNextTimestamp } from '../getNextTimestamp';
 import { selectRecording } from '../recording/recordingSelectors';
-import { getNextTimestamp, toClubChange } from '../rows';
+import { toClubChange } from '../rowChanges';
 import { selectHistory } from '../sessions/sessionsSelectors';
 import type { AppThunk } from '../store';
 import { queueChanges, queueRowEdit } from '../sync/syncThunks';

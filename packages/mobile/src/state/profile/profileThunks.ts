@@ -1,6 +1,7 @@
-import { clampValue, MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
+import { MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '../../domain/limits';
 import type { Profile } from '../../domain/types';
-import { toProfileChange } from '../rows';
+import { toProfileChange } from '../rowChanges';
 import type { AppThunk } from '../store';
 import { queueRowEdit } from '../sync/syncThunks';
 import { selectProfile } from './profileSelectors';

@@ -1,9 +1,10 @@
+import { clampValue } from '../../domain/clampValue';
 import { getNextLadderNumber, isLeapResultAllowed } from '../../domain/ladders';
-import { clampValue, MAX_OFFSET_CM, MAX_SHOT_COUNT } from '../../domain/limits';
+import { MAX_OFFSET_CM, MAX_SHOT_COUNT } from '../../domain/limits';
 import { calculateDurationSeconds } from '../../domain/shotSummary';
 import type { LeapResult, Offset, Session, SessionMode, SessionSetup, Shot } from '../../domain/types';
 import { classifyOffset } from '../../domain/zones';
-import { toSessionChange } from '../rows';
+import { toSessionChange } from '../rowChanges';
 import { clampDistanceM, clampSessionStart } from '../sessions/sessionFields';
 import type { AppThunk } from '../store';
 import { queueChanges } from '../sync/syncThunks';

@@ -1,6 +1,7 @@
 import { clamp } from 'date-fns';
 import { toSessionStart } from '../../domain/calendar';
-import { clampValue, MAX_DISTANCE_M, MIN_DISTANCE_M, MIN_TIME } from '../../domain/limits';
+import { clampValue } from '../../domain/clampValue';
+import { MAX_DISTANCE_M, MIN_DISTANCE_M, MIN_TIME } from '../../domain/limits';
 import type { SessionStart } from '../../domain/types';
 
 export function clampSessionStart(startTime: Date, currentTime: Date): SessionStart {

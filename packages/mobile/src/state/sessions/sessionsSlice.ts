@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Session } from '../../domain/types';
 import { hasRowChanges, signedIn, signedOut, wipeDetected } from '../actions';
-import { pickRows } from '../rows';
+import { pickRows } from '../pickRows';
 import type { Change } from '../types';
 
 const initialState: Record<string, Session> = {};

@@ -1,11 +1,11 @@
 import type { Session } from '../../domain/types';
-import { toSessionChange } from '../rows';
+import { toSessionChange } from '../rowChanges';
 import type { AppThunk } from '../store';
 import { queueChanges, queueRowEdit } from '../sync/syncThunks';
 import { clampDistanceM, clampSessionStart } from './sessionFields';
 import { selectSessionById } from './sessionsSelectors';
 
-export interface SessionEdit extends Pick<Session, 'club_id' | 'distance_m'> {
+interface SessionEdit extends Pick<Session, 'club_id' | 'distance_m'> {
     /** Null keeps `started_at` and `utc_offset_minutes`. */
     startTime: Date | null;
 }

@@ -4,7 +4,7 @@ import { serverChangesReceived, wipeDetected } from '../actions';
 import { selectAllClubs, selectClubEntities } from '../clubs/clubsSelectors';
 import { selectProfile } from '../profile/profileSelectors';
 import { selectRecording } from '../recording/recordingSelectors';
-import { toClubChange, toProfileChange, toSessionChange } from '../rows';
+import { toClubChange, toProfileChange, toSessionChange } from '../rowChanges';
 import { selectHistory, selectSessionById } from '../sessions/sessionsSelectors';
 import type { AppThunk, RootState } from '../store';
 import type { Change, PendingChange } from '../types';

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { changesQueued } from '../actions';
-import { getNextTimestamp } from '../rows';
+import { getNextTimestamp } from '../getNextTimestamp';
 import type { AppThunk } from '../store';
 import type { Change } from '../types';
 

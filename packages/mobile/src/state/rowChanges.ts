@@ -15,14 +15,3 @@ export function toSessionChange(session: Session | ApiSchemas['SessionTombstone'
         ? { table: 'sessions', row_id: session.id, op: 'delete' }
         : { table: 'sessions', row_id: session.id, op: 'upsert', payload: session };
 }
-
-/** Returns max(currentTime, previousTimestamp + 1 ms), so that an edit on a phone with a slow clock is still the newer one. */
-export function getNextTimestamp(currentTime: Date, previousTimestamp?: string): string {
-    const minimumTimeMs = previousTimestamp === undefined ? 0 : Date.parse(previousTimestamp) + 1;
-    return new Date(Math.max(currentTime.getTime(), minimumTimeMs)).toISOString();
-}
-
-export function pickRows<Row>(rows: Record<string, Row>, rowIds: readonly string[]): Record<string, Row> {
-    const pickedIds = new Set(rowIds);
-    return Object.fromEntries(Object.entries(rows).filter(([rowId]) => pickedIds.has(rowId)));
-}

@@ -1,21 +1,21 @@
 """Runs the real mailer against an aiosmtpd server on loopback."""
 
+import asyncio
 import email
 import email.policy
 import ssl
 from dataclasses import replace
+from functools import partial
 
-import anyio
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import AuthResult
+from aiosmtpd.smtp import SMTP, AuthResult
 
 from chipmark_api.config import SmtpSettings
 from chipmark_api.enums import Language
 from chipmark_api.services.mailer import SmtpMailer
 from chipmark_api.services.reset_mail import build_reset_mail
-from dev.ports import LOOPBACK_HOST, find_free_port
+from dev.ports import LOOPBACK_HOST
 
 RESET_CODE = "01234567"
 MAIL = build_reset_mail(recipient="golfer@example.com", language=Language.EN, reset_code=RESET_CODE)
@@ -30,16 +30,20 @@ class RecordingHandler:
         return "250 OK"
 
 
-def deliver_mail(mail, *, server_options=None, **settings_overrides):
+def deliver_mail(mail, *, server_options=None, implicit_tls_context=None, **settings_overrides):
     """Starts an SMTP server, sends mail to it, and returns the envelopes that it accepted."""
     handler = RecordingHandler()
-    server = Controller(handler, hostname=LOOPBACK_HOST, port=find_free_port(), **server_options or {})
-    settings = SmtpSettings(host=server.hostname, port=server.port, sender="no-reply@example.com", **settings_overrides)
-    server.start()
-    try:
-        anyio.run(SmtpMailer(settings).send_mail, mail)
-    finally:
-        server.stop()
+    create_protocol = partial(SMTP, handler, hostname="localhost", enable_SMTPUTF8=True, **server_options or {})
+
+    # Both ends share one event loop. With a threaded server, either loop can close before the TLS shutdown has finished.
+    async def serve_and_send():
+        loop = asyncio.get_running_loop()
+        async with await loop.create_server(create_protocol, LOOPBACK_HOST, 0, ssl=implicit_tls_context) as server:
+            host, port = server.sockets[0].getsockname()
+            settings = SmtpSettings(host=host, port=port, sender="no-reply@example.com", **settings_overrides)
+            await SmtpMailer(settings).send_mail(mail)
+
+    asyncio.run(serve_and_send())
     return handler.envelopes
 
 
@@ -87,7 +91,7 @@ def test_mailer_authenticates_after_starttls(tls_context):
 
 
 def test_mailer_supports_implicit_tls(tls_context):
-    assert len(deliver_mail(MAIL, server_options={"ssl_context": tls_context}, security="tls")) == 1
+    assert len(deliver_mail(MAIL, implicit_tls_context=tls_context, security="tls")) == 1
 
 
 def test_mailer_refuses_a_server_without_starttls_by_default():
